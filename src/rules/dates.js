@@ -1,0 +1,52 @@
+// A "day" is a calendar day, yyyy-MM-dd, which sorts as text. A "moment" is an ISO date and time.
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { getDaysInMonth } from "date-fns/getDaysInMonth";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { setHours } from "date-fns/setHours";
+import { startOfWeek } from "date-fns/startOfWeek";
+
+const DAY = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?`;
+const OFFSET = String.raw`(?:Z|[+-](?:[01]\d|2[0-3]):[0-5]\d)`;
+const DAY_PATTERN = new RegExp(`^${DAY}$`);
+const MOMENT_PATTERN = new RegExp(`^${DAY}T${TIME}${OFFSET}$`);
+
+// Launch checks every stored date, so only the ends of months pay for a Date.
+function fitsItsMonth(text) {
+  const dayOfMonth = Number(text.slice(8, 10));
+  if (dayOfMonth <= 28) return true;
+  return dayOfMonth <= getDaysInMonth(new Date(text.slice(0, 4), text.slice(5, 7) - 1));
+}
+
+const isDateLike = (pattern) => (value) =>
+  typeof value === "string" && pattern.test(value) && fitsItsMonth(value);
+
+export const isDay = isDateLike(DAY_PATTERN);
+export const isMoment = isDateLike(MOMENT_PATTERN);
+
+/** The local day of a Date, a time in milliseconds or a moment. */
+export const toDay = (when) => lightFormat(new Date(when), "yyyy-MM-dd");
+
+/** A day as local midnight, or a moment as itself. `new Date(day)` would read a day as UTC. */
+export const toDate = (dayOrMoment) => parseISO(dayOrMoment);
+
+export const formatDate = (dayOrMoment, pattern) => format(toDate(dayOrMoment), pattern);
+
+/** "Mar 8", with the year where it is not this one. */
+export const formatShortDay = (day, today) =>
+  formatDate(day, day.slice(0, 4) === today.slice(0, 4) ? "MMM d" : "MMM d, yyyy");
+
+export const firstWeekday = (weekStart) => (weekStart === "sunday" ? 0 : 1);
+
+export function daysOfWeek(today, weekStart) {
+  const first = startOfWeek(toDate(today), { weekStartsOn: firstWeekday(weekStart) });
+  return Array.from({ length: 7 }, (_, offset) => toDay(addDays(first, offset)));
+}
+
+/** When a job counts as completed on `day`: the moment it has, the present, or that day's noon. */
+export function completionMoment(day, now, current = null) {
+  if (current !== null && toDay(current) === day) return current;
+  return day === toDay(now) ? now : setHours(toDate(day), 12).toISOString();
+}
