@@ -77,12 +77,12 @@ export const newRepairValues = (room = "") => ({
 
 export const repairValues = (repair) => ({
   title: repair.title,
+  ...(isDone(repair) && completionValues(repair)),
   room: repair.room,
   priority: repair.priority,
   estimate: costToText(repair.estimatedCost),
   due: repair.dueDate ?? "",
   note: repair.note,
-  ...(isDone(repair) && completionValues(repair)),
 });
 
 export const toDetails = ({ title, room, priority, estimate, due, note }) => ({

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+
+import { overEstimate } from "../../rules/history";
+import { formatMoney } from "../../rules/money";
+import Words from "../Common/Words";
+
+const KEY_BY_SIGN = { 1: "gap.over", 0: "gap.none", "-1": "gap.under" };
+
+/** How far a done repair came over or under its estimate. */
+export default function EstimateGap({ repair, symbol, style }) {
+  const { t } = useTranslation();
+  const over = overEstimate(repair);
+  if (over === null) return null;
+
+  return (
+    <Words kind="small" tone={over < 0 ? "done" : "faded"} style={style}>
+      {t(KEY_BY_SIGN[Math.sign(over)], { amount: formatMoney(Math.abs(over), symbol) })}
+    </Words>
+  );
+}

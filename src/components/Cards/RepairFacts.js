@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatShortDay } from "../../rules/dates";
+import { isDone, isOverdue } from "../../rules/repair";
+import { layout } from "../../styles/layout";
+import { color, priorityTone, radius, space } from "../../styles/theme";
+import Words from "../Common/Words";
+
+function dueKey(repair, today) {
+  if (isOverdue(repair, today)) return "due.overdue";
+  return repair.dueDate === today ? "due.today" : "due.on";
+}
+
+/** The priority chip, the status and, for an active repair, the due date. */
+export default function RepairFacts({ repair, today }) {
+  const { t } = useTranslation();
+  const showsDue = repair.dueDate !== null && !isDone(repair);
+
+  return (
+    <View style={layout.row}>
+      <Words kind="small" tone={priorityTone[repair.priority]} style={styles.chip}>
+        {t(`priority.${repair.priority}`)}
+      </Words>
+      <Words kind="small" tone={isDone(repair) ? "done" : "faded"}>
+        {t(`status.${repair.status}`) + (showsDue ? "  ·" : "")}
+      </Words>
+      {showsDue && (
+        <Words kind="small" tone={isOverdue(repair, today) ? "alert" : "faded"}>
+          {t(dueKey(repair, today), { day: formatShortDay(repair.dueDate, today) })}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    overflow: "hidden",
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: color.raised,
+  },
+});

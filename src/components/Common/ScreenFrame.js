@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { layout } from "../../styles/layout";
+import { color, space } from "../../styles/theme";
+import IconButton from "./IconButton";
+import Words from "./Words";
+
+/** A header, a body and an optional footer, clear of the system bars and the keyboard. */
+export default function ScreenFrame({ name, title, onBack, footer, hasInputs = false, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View testID={`screen-${name}`} role="main" style={[layout.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView behavior="padding" enabled={hasInputs} style={layout.fill}>
+        <View style={styles.header}>
+          {onBack && (
+            <IconButton
+              testID="nav-back"
+              icon="chevron-back"
+              label={t("action.back")}
+              onPress={onBack}
+            />
+          )}
+          <Words kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+            {title}
+          </Words>
+        </View>
+        <View style={layout.fill}>{children}</View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+      <View style={[footer && styles.underFooter, { height: insets.bottom }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: 72,
+    paddingHorizontal: space.gutter,
+  },
+  title: { flex: 1, minWidth: 0 },
+  footer: { borderTopWidth: 1, borderColor: color.hairline, backgroundColor: color.surface },
+  underFooter: { backgroundColor: color.surface },
+});

@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { layout } from "../../styles/layout";
+import { color, radius, size, space } from "../../styles/theme";
+import Tappable from "./Tappable";
+import Words from "./Words";
+
+/** Takes room of its own under the content, beside the floating button, so it covers nothing. */
+export default function Toast({ message, subject, score, isError, onUndo, isBesideButton }) {
+  const { t } = useTranslation();
+  const hasRisen = score && Number(score.to) > Number(score.from);
+
+  return (
+    <View testID="toast" style={[styles.toast, isBesideButton && styles.besideButton]}>
+      <View role="alert" style={layout.fill}>
+        <View style={layout.row}>
+          <Words kind="smallStrong" tone={isError ? "alert" : "ink"}>
+            {message}
+          </Words>
+          {score && (
+            <Words kind="smallStrong" tone={hasRisen ? "done" : "faded"}>
+              {t("toast.score", score)}
+            </Words>
+          )}
+        </View>
+        {subject && (
+          <Words kind="small" tone="faded" numberOfLines={1}>
+            {subject}
+          </Words>
+        )}
+      </View>
+      {onUndo && (
+        <Tappable testID="undo" aria-label={t("action.undo")} style={styles.undo} onPress={onUndo}>
+          <Words kind="smallStrong" tone="amber">
+            {t("action.undo")}
+          </Words>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: size.floatingButton,
+    marginHorizontal: space.gutter,
+    marginTop: space.sm,
+    marginBottom: space.md,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: color.ember,
+    borderRadius: radius.control,
+    backgroundColor: color.raised,
+    pointerEvents: "box-none",
+  },
+  besideButton: { marginRight: space.gutter + size.floatingButton + space.sm },
+  undo: { minWidth: size.target, justifyContent: "center", paddingLeft: space.md },
+});

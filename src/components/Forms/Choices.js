@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { color, radius, space } from "../../styles/theme";
+import Tappable from "../Common/Tappable";
+import Words from "../Common/Words";
+
+/** One of a few `options`, all in view: a segmented control, or with `isChips` a row of chips. */
+export default function Choices({ name, label, value, options, onChange, isChips }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.row, !isChips && styles.track]}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        const choose = () => onChange(option.value);
+        return (
+          <Tappable
+            key={option.value}
+            testID={`${name}-${option.value}`}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isChosen}
+            style={[styles.choice, isChips && styles.chip, isChosen && styles.chosen]}
+            onPress={choose}
+            // On the web only the button role answers to the space bar.
+            onKeyUp={({ key }) => key === " " && choose()}
+          >
+            <Words kind={isChips ? "smallStrong" : "strong"} tone={isChosen ? "onAmber" : "ink"}>
+              {option.label}
+            </Words>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  track: { padding: 3, borderRadius: radius.control, backgroundColor: color.raised },
+  choice: {
+    flexGrow: 1,
+    minWidth: "30%",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 6,
+    borderRadius: radius.control - 3,
+  },
+  chip: { minWidth: 44, borderRadius: radius.pill, backgroundColor: color.raised },
+  chosen: { backgroundColor: color.amber },
+});

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { size } from "../../styles/theme";
+import IconButton from "../Common/IconButton";
+import DayInput from "./DayInput";
+import Field, { controlProps } from "./Field";
+
+/** A calendar day, or "" for none. */
+export default function DateField({ value, onChange, limits, isOptional, ...field }) {
+  const { t } = useTranslation();
+  // A new input after each clear has no open calendar and no half-typed date.
+  const [timesCleared, setTimesCleared] = useState(0);
+  const clear = () => {
+    onChange("");
+    setTimesCleared(timesCleared + 1);
+  };
+
+  return (
+    <Field {...field}>
+      <DayInput
+        key={timesCleared}
+        control={controlProps(field)}
+        error={field.error}
+        value={value}
+        onChange={onChange}
+        {...limits}
+      >
+        {isOptional && value !== "" && (
+          <IconButton
+            testID={`clear-${field.name}`}
+            icon="close"
+            label={t("action.clearDate")}
+            style={styles.clear}
+            onPress={clear}
+          />
+        )}
+      </DayInput>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ clear: { minWidth: size.control, minHeight: size.control } });

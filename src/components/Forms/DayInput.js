@@ -1,0 +1,61 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { endOfDay } from "date-fns/endOfDay";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Platform } from "react-native";
+
+import { firstWeekday, formatDate, toDate, toDay } from "../../rules/dates";
+import { color } from "../../styles/theme";
+import ButtonRow from "../Common/ButtonRow";
+import Disclosure from "./Disclosure";
+
+/** The phone's own calendar: a dialog on Android, and unfolded under the field on iOS. */
+export default function DayInput(props) {
+  const { control, error, value, onChange, today, latest, weekStart, children } = props;
+  const { t } = useTranslation();
+  const [isUnfolded, setUnfolded] = useState(false);
+
+  const calendar = {
+    mode: "date",
+    value: toDate(value || today),
+    maximumDate: latest && endOfDay(toDate(latest)),
+    onValueChange: (_event, date) => onChange(toDay(date)),
+  };
+
+  function openCalendar() {
+    Keyboard.dismiss();
+    if (Platform.OS === "android") {
+      DateTimePickerAndroid.open({ ...calendar, firstDayOfWeek: firstWeekday(weekStart) });
+      return;
+    }
+    // iOS reports no change for a tap on the day that it already shows.
+    if (!value) onChange(today);
+    setUnfolded(!isUnfolded);
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Disclosure
+          {...control}
+          aria-expanded={isUnfolded}
+          error={error}
+          icon="calendar-outline"
+          text={value ? formatDate(value, t("format.day")) : t("form.noDate")}
+          isPlaceholder={!value}
+          onPress={openCalendar}
+        />
+        {children}
+      </ButtonRow>
+      {isUnfolded && (
+        <DateTimePicker
+          {...calendar}
+          testID="calendar"
+          display="inline"
+          themeVariant="dark"
+          accentColor={color.amber}
+        />
+      )}
+    </>
+  );
+}

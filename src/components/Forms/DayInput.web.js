@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+import { unstable_createElement as createElement } from "react-native-web";
+
+import ButtonRow from "../Common/ButtonRow";
+import { controlBox, controlText } from "./controlStyles";
+
+// A browser gives "" for a half-typed date too, which must not pass for no date.
+const HALF_TYPED = "half-typed";
+
+export default function DayInput({ control, error, value, onChange, latest, children }) {
+  function report({ target }) {
+    const typed = target.validity.badInput ? HALF_TYPED : target.value;
+    if (typed !== value) onChange(typed);
+  }
+
+  return (
+    <ButtonRow>
+      {createElement("input", {
+        ...control,
+        type: "date",
+        value: value === HALF_TYPED ? "" : value,
+        max: latest ?? "9999-12-31",
+        onChange: report,
+        onKeyUp: report,
+        style: [controlBox(error), controlText, styles.input],
+      })}
+      {children}
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flexGrow: 1, maxWidth: "100%", boxSizing: "border-box", borderStyle: "solid" },
+});

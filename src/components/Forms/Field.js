@@ -1,0 +1,25 @@
+import { StyleSheet, View } from "react-native";
+
+import ErrorText from "../Common/ErrorText";
+import Words from "../Common/Words";
+
+/** What a control needs so that tests and screen readers can tie it to its label and error. */
+export const controlProps = ({ name, label, error }) => ({
+  testID: `field-${name}`,
+  "aria-label": label,
+  "aria-invalid": Boolean(error),
+  "aria-describedby": error && `error-${name}`,
+});
+
+/** A label above a control, and its error below. */
+export default function Field({ name, label, error, frameRef, children }) {
+  return (
+    <View ref={frameRef} style={styles.field}>
+      <Words kind="strong">{label}</Words>
+      {children}
+      <ErrorText testID={`error-${name}`} id={`error-${name}`} {...error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Icon from "../../components/Common/Icon";
+import Tappable from "../../components/Common/Tappable";
+import Words from "../../components/Common/Words";
+import { layout } from "../../styles/layout";
+import { space } from "../../styles/theme";
+
+const DESTINATIONS = [
+  { name: "plan", route: "Plan", icon: "calendar-outline" },
+  { name: "rooms", route: "Rooms", icon: "grid-outline" },
+  { name: "history", route: "History", icon: "time-outline" },
+  { name: "settings", route: "Settings", icon: "settings-outline" },
+];
+
+function HubBar() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.bar}>
+      {DESTINATIONS.map(({ name, route, icon }) => (
+        <Tappable
+          key={name}
+          testID={`nav-${name}`}
+          aria-label={t(`hub.${name}`)}
+          style={[layout.share, styles.button]}
+          onPress={() => navigation.navigate(route)}
+        >
+          <Icon name={icon} />
+          <Words kind="captionStrong" maxFontSizeMultiplier={1.5}>
+            {t(`hub.${name}`)}
+          </Words>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+export default memo(HubBar);
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", gap: space.xs },
+  button: { alignItems: "center", gap: 2, paddingTop: 10, paddingBottom: space.sm },
+});

@@ -1,0 +1,35 @@
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+
+import { ARC, arcAt, TRACK, VIEW_BOX } from "./ringShape";
+import SweepingArc from "./SweepingArc";
+
+// Long enough for the sheet, or the screen that covered Home, to get out of the way.
+const SWEEP_DELAY_MS = 250;
+
+/** Still until its fill first changes, which keeps the animation library out of launch. */
+export default function ScoreRing({ fill }) {
+  const [arc, setArc] = useState({ from: null, to: fill });
+
+  useEffect(() => {
+    if (fill === arc.to) return;
+    let isCurrent = true;
+    AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
+      const move = () => isCurrent && setArc({ from: isReduced ? null : arc.to, to: fill });
+      setTimeout(move, isReduced ? 0 : SWEEP_DELAY_MS);
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [fill, arc.to]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg viewBox={VIEW_BOX} width="100%" height="100%">
+        <Circle {...TRACK} />
+        {arc.from === null ? <Circle {...ARC} {...arcAt(arc.to)} /> : <SweepingArc {...arc} />}
+      </Svg>
+    </View>
+  );
+}

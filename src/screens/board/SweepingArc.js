@@ -1,0 +1,24 @@
+import { useEffect } from "react";
+import {
+  createAnimatedComponent,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { Circle } from "react-native-svg";
+
+import { ARC, arcAt } from "./ringShape";
+
+const SWEEP_MS = 700;
+const AnimatedCircle = createAnimatedComponent(Circle);
+
+export default function SweepingArc({ from, to }) {
+  const fill = useSharedValue(from);
+  const animatedProps = useAnimatedProps(() => arcAt(fill.get()));
+
+  useEffect(() => {
+    fill.set(withTiming(to, { duration: SWEEP_MS }));
+  }, [fill, to]);
+
+  return <AnimatedCircle {...ARC} animatedProps={animatedProps} />;
+}

@@ -1,0 +1,77 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import EmptyState from "../../components/Common/EmptyState";
+import RepairList from "../../components/Common/RepairList";
+import SectionTitle from "../../components/Common/SectionTitle";
+import { formatDate } from "../../rules/dates";
+import { inHistoryOrder, monthSections, spentOn } from "../../rules/history";
+import { formatMoney } from "../../rules/money";
+import { createSearch } from "../../rules/search";
+import { isBlank } from "../../rules/text";
+import { layout } from "../../styles/layout";
+import Page from "../shell/Page";
+import useRepairRow from "../shell/useRepairRow";
+import withSavedState from "../shell/withSavedState";
+import SearchBox from "./SearchBox";
+import SpendingBanner from "./SpendingBanner";
+import useKeyboardLift from "./useKeyboardLift";
+
+function HistoryScreen({ repairs, symbol, today }) {
+  const { t } = useTranslation();
+  const renderRow = useRepairRow({ today, symbol });
+  const lift = useKeyboardLift();
+  const history = useMemo(() => inHistoryOrder(repairs), [repairs]);
+  const months = useMemo(() => monthSections(history), [history]);
+  const search = useMemo(
+    () => createSearch(history, t("room", { returnObjects: true })),
+    [history, t],
+  );
+
+  const [query, setQuery] = useState("");
+  const hasHistory = history.length > 0;
+  const matches = hasHistory && !isBlank(query) ? search(query) : null;
+  const tally = (key, done) =>
+    t(key, { count: done.length, total: formatMoney(spentOn(done), symbol) });
+
+  return (
+    <Page name="history" title={t("history.title")} hasInputs>
+      <RepairList
+        testID="history"
+        {...lift.listProps}
+        sections={matches ? monthSections(matches) : months}
+        renderItem={renderRow}
+        renderSectionHeader={({ section: { key, data } }) => (
+          <SectionTitle
+            testID={`month-${key}`}
+            title={formatDate(key, t("format.month"))}
+            aside={tally("history.monthTally", data)}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <View onLayout={lift.onBannerLayout}>
+              <SpendingBanner history={history} months={months} symbol={symbol} today={today} />
+            </View>
+            {hasHistory && (
+              <SearchBox
+                query={query}
+                result={matches && tally("history.matchTally", matches)}
+                onChange={setQuery}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={hasHistory ? "search" : "time"}
+            message={t(hasHistory ? "history.noMatch" : "history.empty")}
+          />
+        }
+      />
+    </Page>
+  );
+}
+
+export default withSavedState(HistoryScreen);

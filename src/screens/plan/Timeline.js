@@ -1,0 +1,49 @@
+import { memo, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import EmptyState from "../../components/Common/EmptyState";
+import RepairList from "../../components/Common/RepairList";
+import SectionTitle from "../../components/Common/SectionTitle";
+import { daysOfWeek, formatDate } from "../../rules/dates";
+import { daySections, inPlanOrder, timelineSections, weeklyRhythm } from "../../rules/plan";
+import { layout } from "../../styles/layout";
+import useRepairRow from "../shell/useRepairRow";
+import NextStep from "./NextStep";
+import WeekStrip from "./WeekStrip";
+
+function Timeline({ repairs, symbol, weekStart, today, onMarkDone }) {
+  const { t } = useTranslation();
+  const renderRow = useRepairRow({ today, symbol, showsRoom: true });
+  const week = useMemo(() => daysOfWeek(today, weekStart), [today, weekStart]);
+  const plan = useMemo(() => inPlanOrder(repairs, today), [repairs, today]);
+  const rhythm = useMemo(() => weeklyRhythm(repairs, plan, week), [repairs, plan, week]);
+
+  const [chosenDay, setChosenDay] = useState(null);
+  // Looked up, so that the filter lapses when the week moves on.
+  const chosen = rhythm.find(({ day }) => day === chosenDay);
+  const day = chosen && formatDate(chosen.day, t("format.weekdayAndDate"));
+
+  return (
+    <RepairList
+      testID="timeline"
+      clearsButton
+      sections={chosen ? daySections(chosen) : timelineSections(plan, today, week)}
+      renderItem={renderRow}
+      renderSectionHeader={({ section: { key } }) => (
+        <SectionTitle testID={`section-${key}`} title={t(`plan.section.${key}`, { day })} />
+      )}
+      ListHeaderComponent={
+        <View style={layout.stack}>
+          <NextStep repair={plan[0]} today={today} onMarkDone={onMarkDone} />
+          <WeekStrip rhythm={rhythm} today={today} chosenDay={chosenDay} onChoose={setChosenDay} />
+        </View>
+      }
+      ListEmptyComponent={
+        chosen && <EmptyState icon="cafe" message={t("plan.quietDay", { day })} />
+      }
+    />
+  );
+}
+
+export default memo(Timeline);

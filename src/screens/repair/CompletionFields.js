@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+
+import DateField from "../../components/Forms/DateField";
+import TextField from "../../components/Forms/TextField";
+
+/** The final cost, with `children` as its hints, and the day of completion. */
+export default function CompletionFields({ cost, day, symbol, today, weekStart, children }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        {...cost}
+        name="final-cost"
+        label={t("form.finalCost", { symbol })}
+        input={{ inputMode: "decimal", selectTextOnFocus: true, ...cost.input }}
+      >
+        {children}
+      </TextField>
+      <DateField
+        {...day}
+        name="completed-on"
+        label={t("form.completedOn")}
+        limits={{ today, latest: today, weekStart }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import Button from "../../components/Common/Button";
+import ConfirmDialog from "../../components/Common/ConfirmDialog";
+import { useRepairStore } from "../../store/useRepairStore";
+import { notify } from "../shell/notify";
+import useSaving from "../shell/useSaving";
+
+export default function DeleteButton({ repair, onDeleted }) {
+  const { t } = useTranslation();
+  const remove = useRepairStore((state) => state.remove);
+  const [isAsking, setAsking] = useState(false);
+  const saving = useSaving();
+
+  function finishDeleting() {
+    setAsking(false);
+    notify({ message: t("toast.deleted"), subject: repair.title });
+    onDeleted();
+  }
+
+  return (
+    <>
+      <Button
+        testID="delete"
+        kind="danger"
+        label={t("action.delete")}
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          question="delete"
+          subject={repair.title}
+          saving={saving}
+          onConfirm={() => saving.run(() => remove(repair.id), finishDeleting)}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
