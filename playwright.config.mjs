@@ -1,0 +1,8 @@
+import { launchOptions, PHONE } from "./e2e/support/browser.mjs";
+
+export default {
+  testDir: "e2e",
+  fullyParallel: true,
+  reporter: "list",
+  use: { launchOptions, viewport: PHONE, locale: "en-US" },
+};
