@@ -29,7 +29,7 @@ test.each([
 });
 
 test("a full document refuses more, and Mark done still works", async () => {
-  const repairs = many(520, (n) => aRepair(`${n}`, { note: "漢".repeat(1000) }));
+  const repairs = many(530, (n) => aRepair(`${n}`, { note: "漢".repeat(1000) }));
   const state = await launch(createMemoryStorage({ [KEYS.document]: documentOf(repairs) }));
   expect(await state().add(aRepair("new"))).toEqual({ problem: "storageFull" });
   const completion = { finalCost: null, completedAt: new Date(NOW).toISOString() };
