@@ -24,7 +24,13 @@ export default function ScreenFrame({ name, title, onBack, footer, hasInputs = f
               onPress={onBack}
             />
           )}
-          <Words kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Words
+            kind="title"
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </Words>
         </View>
