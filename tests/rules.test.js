@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { inHistoryOrder, monthSections, spentOn, summarizeHistory } from "../src/rules/history";
 import { formatMoney, toCents } from "../src/rules/money";
