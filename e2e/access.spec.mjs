@@ -5,7 +5,7 @@ import { LIVED_IN_HOME } from "./support/homes.mjs";
 import { scenesOf } from "./support/scenes.mjs";
 
 // A day of the week strip shows "Mon 8" and is spoken in full, as "Monday, March 8: …".
-const KNOWN = /^label-content-name-mismatch: <button aria-label="\w+day, /;
+const KNOWN = /^label-content-name-mismatch: <button [^>]*aria-label="\w+day, /;
 
 for (const [scene, show] of scenesOf(LIVED_IN_HOME)) {
   test(`axe finds nothing on ${scene}`, async ({ app, page }) => {
