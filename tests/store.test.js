@@ -67,3 +67,15 @@ test("of 10,000 random actions, the confirmed survive and the failed never appea
     ).toBe([...model].join());
   }
 });
+
+test("slow writes queue up, and show only once saved", async () => {
+  const storage = createMemoryStorage();
+  const state = await launch(storage);
+  storage.delayMs = 20;
+  const [first, second] = ["a", "b"].map((title) => state().add(aRepair(title)));
+  await first;
+  expect(state().repairs.map(({ title }) => title)).toEqual(["a"]);
+  await second;
+  const relaunched = await launch(storage);
+  expect(relaunched().repairs.map(({ title }) => title)).toEqual(["a", "b"]);
+});
