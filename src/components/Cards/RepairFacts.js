@@ -18,12 +18,12 @@ export default function RepairFacts({ repair, today }) {
   const showsDue = repair.dueDate !== null && !isDone(repair);
 
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.facts]}>
       <Words kind="small" tone={priorityTone[repair.priority]} style={styles.chip}>
         {t(`priority.${repair.priority}`)}
       </Words>
       <Words kind="small" tone={isDone(repair) ? "done" : "faded"}>
-        {t(`status.${repair.status}`) + (showsDue ? "  ·" : "")}
+        {t(`status.${repair.status}`)}
       </Words>
       {showsDue && (
         <Words kind="small" tone={isOverdue(repair, today) ? "alert" : "faded"}>
@@ -35,6 +35,7 @@ export default function RepairFacts({ repair, today }) {
 }
 
 const styles = StyleSheet.create({
+  facts: { columnGap: space.md },
   chip: {
     overflow: "hidden",
     paddingHorizontal: space.sm + 2,

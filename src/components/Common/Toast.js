@@ -6,6 +6,9 @@ import { color, radius, size, space } from "../../styles/theme";
 import Tappable from "./Tappable";
 import Words from "./Words";
 
+// At larger sizes the toast would push the list off a small phone.
+const TEXT_CAP = { maxFontSizeMultiplier: 1.5 };
+
 /** Takes room of its own under the content, beside the floating button, so it covers nothing. */
 export default function Toast({ message, subject, score, isError, onUndo, isBesideButton }) {
   const { t } = useTranslation();
@@ -15,17 +18,17 @@ export default function Toast({ message, subject, score, isError, onUndo, isBesi
     <View testID="toast" style={[styles.toast, isBesideButton && styles.besideButton]}>
       <View role="alert" style={layout.fill}>
         <View style={layout.row}>
-          <Words kind="smallStrong" tone={isError ? "alert" : "ink"}>
+          <Words {...TEXT_CAP} kind="smallStrong" tone={isError ? "alert" : "ink"}>
             {message}
           </Words>
           {score && (
-            <Words kind="smallStrong" tone={hasRisen ? "done" : "faded"}>
+            <Words {...TEXT_CAP} kind="smallStrong" tone={hasRisen ? "done" : "faded"}>
               {t("toast.score", score)}
             </Words>
           )}
         </View>
         {subject && (
-          <Words kind="small" tone="faded" numberOfLines={1}>
+          <Words {...TEXT_CAP} kind="small" tone="faded" numberOfLines={1}>
             {subject}
           </Words>
         )}

@@ -11,13 +11,14 @@ export const controlProps = ({ name, label, error }) => ({
   "aria-describedby": error && `error-${name}`,
 });
 
-/** A label above a control, and its error below. */
-export default function Field({ name, label, error, frameRef, children }) {
+/** A label above a control, and its error and hint below. */
+export default function Field({ name, label, error, hint, frameRef, children }) {
   return (
     <View ref={frameRef} style={styles.field}>
       <Words kind="strong">{label}</Words>
       {children}
       <ErrorText testID={`error-${name}`} id={`error-${name}`} {...error} />
+      {hint}
     </View>
   );
 }

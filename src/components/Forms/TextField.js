@@ -1,7 +1,7 @@
 import Field, { controlProps } from "./Field";
 import TextBox from "./TextBox";
 
-export default function TextField({ value, onChange, input, children, ...field }) {
+export default function TextField({ value, onChange, input, ...field }) {
   return (
     <Field {...field}>
       <TextBox
@@ -11,7 +11,6 @@ export default function TextField({ value, onChange, input, children, ...field }
         value={value}
         onChangeText={onChange}
       />
-      {children}
     </Field>
   );
 }

@@ -1,7 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import MarkDoneSheet from "../repair/MarkDoneSheet";
+import useMarkDoneSheet from "../repair/useMarkDoneSheet";
 import Page from "../shell/Page";
 import withSavedState from "../shell/withSavedState";
 import Board from "./Board";
@@ -9,12 +8,12 @@ import HubBar from "./HubBar";
 
 function HomeScreen({ repairs, symbol, today }) {
   const { t } = useTranslation();
-  const [finishing, setFinishing] = useState(null);
+  const [sheet, openSheet] = useMarkDoneSheet();
 
   return (
     <Page name="home" title={t("board.title")} canAdd footer={<HubBar />}>
-      <Board repairs={repairs} symbol={symbol} today={today} onMarkDone={setFinishing} />
-      {finishing && <MarkDoneSheet repair={finishing} onClose={() => setFinishing(null)} />}
+      <Board repairs={repairs} symbol={symbol} today={today} onMarkDone={openSheet} />
+      {sheet}
     </Page>
   );
 }

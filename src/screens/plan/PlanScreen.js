@@ -1,14 +1,13 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import MarkDoneSheet from "../repair/MarkDoneSheet";
+import useMarkDoneSheet from "../repair/useMarkDoneSheet";
 import Page from "../shell/Page";
 import withSavedState from "../shell/withSavedState";
 import Timeline from "./Timeline";
 
 function PlanScreen({ repairs, symbol, weekStart, today }) {
   const { t } = useTranslation();
-  const [finishing, setFinishing] = useState(null);
+  const [sheet, openSheet] = useMarkDoneSheet();
 
   return (
     <Page name="plan" title={t("plan.title")} canAdd>
@@ -17,9 +16,9 @@ function PlanScreen({ repairs, symbol, weekStart, today }) {
         symbol={symbol}
         weekStart={weekStart}
         today={today}
-        onMarkDone={setFinishing}
+        onMarkDone={openSheet}
       />
-      {finishing && <MarkDoneSheet repair={finishing} onClose={() => setFinishing(null)} />}
+      {sheet}
     </Page>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import DateField from "../../components/Forms/DateField";
 import TextField from "../../components/Forms/TextField";
 
-/** The final cost, with `children` as its hints, and the day of completion. */
-export default function CompletionFields({ cost, day, symbol, today, weekStart, children }) {
+/** The final cost and the day of completion. */
+export default function CompletionFields({ cost, day, symbol, today, weekStart }) {
   const { t } = useTranslation();
   return (
     <>
@@ -13,9 +13,7 @@ export default function CompletionFields({ cost, day, symbol, today, weekStart, 
         name="final-cost"
         label={t("form.finalCost", { symbol })}
         input={{ inputMode: "decimal", selectTextOnFocus: true, ...cost.input }}
-      >
-        {children}
-      </TextField>
+      />
       <DateField
         {...day}
         name="completed-on"

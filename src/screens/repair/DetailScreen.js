@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
@@ -11,13 +10,13 @@ import { layout } from "../../styles/layout";
 import Page from "../shell/Page";
 import withSavedState from "../shell/withSavedState";
 import DeleteButton from "./DeleteButton";
-import MarkDoneSheet from "./MarkDoneSheet";
 import RepairRecord from "./RepairRecord";
 import { reopenWork, startWork } from "./statusMoves";
+import useMarkDoneSheet from "./useMarkDoneSheet";
 
 function DetailScreen({ navigation, route, repairs, symbol, today }) {
   const { t } = useTranslation();
-  const [finishing, setFinishing] = useState(null);
+  const [sheet, openSheet] = useMarkDoneSheet(navigation.goBack);
   const repair = repairs.find(({ id }) => id === route.params.id);
   const page = { name: "detail", title: t("detail.title") };
 
@@ -47,11 +46,7 @@ function DetailScreen({ navigation, route, repairs, symbol, today }) {
           onPress={() => reopenWork(repair)}
         />
       ) : (
-        <Button
-          testID="mark-done"
-          label={t("action.markDone")}
-          onPress={() => setFinishing(repair)}
-        />
+        <Button testID="mark-done" label={t("action.markDone")} onPress={() => openSheet(repair)} />
       )}
     </ActionBar>
   );
@@ -70,13 +65,7 @@ function DetailScreen({ navigation, route, repairs, symbol, today }) {
           <DeleteButton repair={repair} onDeleted={navigation.goBack} />
         </ButtonRow>
       </ScrollView>
-      {finishing && (
-        <MarkDoneSheet
-          repair={finishing}
-          onClose={() => setFinishing(null)}
-          onDone={navigation.goBack}
-        />
-      )}
+      {sheet}
     </Page>
   );
 }

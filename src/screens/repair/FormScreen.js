@@ -2,8 +2,6 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import ActionBar from "../../components/Common/ActionBar";
-import Button from "../../components/Common/Button";
 import ScreenFrame from "../../components/Common/ScreenFrame";
 import { newRepairValues, repairSchema, repairValues, toDetails, toEdit } from "../../rules/forms";
 import { isDone } from "../../rules/repair";
@@ -14,6 +12,7 @@ import withSavedState from "../shell/withSavedState";
 import CompletionFields from "./CompletionFields";
 import DeleteButton from "./DeleteButton";
 import DetailFields from "./DetailFields";
+import FormActions from "./FormActions";
 import LeaveGuard from "./LeaveGuard";
 import useForm from "./useForm";
 
@@ -53,20 +52,12 @@ function FormScreen({ navigation, route, repairs, symbol, weekStart, today }) {
       hasInputs
       onBack={navigation.goBack}
       footer={
-        <ActionBar problem={form.problem}>
-          <Button
-            testID="cancel"
-            kind="plain"
-            label={t("action.cancel")}
-            onPress={() => navigation.goBack()}
-          />
-          <Button
-            testID="save"
-            label={t("action.save")}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
-        </ActionBar>
+        <FormActions
+          form={form}
+          testID="save"
+          label={t("action.save")}
+          onCancel={navigation.goBack}
+        />
       }
     >
       <ScrollView {...form.scrollProps} contentContainerStyle={[layout.content, styles.fields]}>

@@ -1,9 +1,7 @@
-import { useMemo, useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 
-import ActionBar from "../../components/Common/ActionBar";
-import Button from "../../components/Common/Button";
 import Overlay from "../../components/Common/Overlay";
 import Words from "../../components/Common/Words";
 import { completionSchema, completionValues, toCompletion } from "../../rules/forms";
@@ -15,14 +13,15 @@ import { space } from "../../styles/theme";
 import { notify } from "../shell/notify";
 import CompletionFields from "./CompletionFields";
 import CostHints from "./CostHints";
+import FormActions from "./FormActions";
 import ScorePreview from "./ScorePreview";
 import useForm from "./useForm";
 
-export default function MarkDoneSheet({ repair, onClose, onDone = onClose }) {
+export default function MarkDoneSheet({ repair, onClose, onDone }) {
   const { t } = useTranslation();
   const today = useToday();
   // Read once: the sheet should not redraw itself when its own save lands.
-  const { repairs, settings, finish } = useMemo(() => useRepairStore.getState(), []);
+  const [{ repairs, settings, finish }] = useState(useRepairStore.getState);
   const symbol = settings.currencySymbol;
   const costInput = useRef(null);
 
@@ -33,7 +32,8 @@ export default function MarkDoneSheet({ repair, onClose, onDone = onClose }) {
     onSaved: ({ after, score }) => {
       const message = t("toast.done", { cost: formatMoney(after.finalCost, symbol) });
       notify({ message, subject: after.title, score });
-      onDone();
+      onClose();
+      onDone?.();
     },
   });
   const close = () => !form.isBusy && onClose();
@@ -59,6 +59,7 @@ export default function MarkDoneSheet({ repair, onClose, onDone = onClose }) {
         <CompletionFields
           cost={{
             ...form.bind("finalCost"),
+            hint: <CostHints repair={repair} repairs={repairs} symbol={symbol} />,
             input: {
               ref: costInput,
               placeholder: costToText(repair.estimatedCost ?? 0),
@@ -69,20 +70,15 @@ export default function MarkDoneSheet({ repair, onClose, onDone = onClose }) {
           symbol={symbol}
           today={today}
           weekStart={settings.weekStart}
-        >
-          <CostHints repair={repair} repairs={repairs} symbol={symbol} />
-        </CompletionFields>
+        />
         <ScorePreview repair={repair} repairs={repairs} />
       </ScrollView>
-      <ActionBar problem={form.problem}>
-        <Button testID="cancel" kind="plain" label={t("action.cancel")} onPress={close} />
-        <Button
-          testID="done-confirm"
-          label={t("action.markDone")}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
-      </ActionBar>
+      <FormActions
+        form={form}
+        testID="done-confirm"
+        label={t("action.markDone")}
+        onCancel={close}
+      />
     </Overlay>
   );
 }

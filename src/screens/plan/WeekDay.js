@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import Tappable from "../../components/Common/Tappable";
+import Words from "../../components/Common/Words";
+import { formatDate } from "../../rules/dates";
+import { layout, useHasLargeText } from "../../styles/layout";
+import { color, radius, space } from "../../styles/theme";
+
+/** The button's words are all in its spoken label, for voice control. "Mon" would not be. */
+export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const tone = (usual) => (isChosen ? "onAmber" : usual);
+
+  const count = (name, activeTone) => (
+    <Words kind="caption" tone={tone(counts[name] ? activeTone : "faded")} style={styles.count}>
+      {counts.due + counts.done > 0 ? t(`plan.count.${name}`, counts) : "·"}
+    </Words>
+  );
+
+  return (
+    <View style={[layout.share, styles.column, hasLargeText && styles.wide]}>
+      <Words aria-hidden kind="caption" tone={isToday ? "amber" : "faded"} style={styles.weekday}>
+        {formatDate(day, "EEE")}
+      </Words>
+      <Tappable
+        testID={`day-${day}`}
+        aria-label={t("plan.spokenDay", { ...counts, day: formatDate(day, t("format.spokenDay")) })}
+        // The browser and the phones each have their own words for these two states.
+        aria-pressed={isChosen}
+        accessibilityState={{ selected: isChosen }}
+        aria-current={isToday ? "date" : undefined}
+        accessibilityHint={isToday ? t("plan.today") : undefined}
+        style={[styles.button, isToday && styles.today, isChosen && styles.chosen]}
+        onPress={onPress}
+      >
+        <Words kind="strong" tone={tone("ink")}>
+          {formatDate(day, "d")}
+        </Words>
+        {count("due", "amber")}
+        {count("done", "done")}
+      </Tappable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.xs },
+  wide: { flexBasis: "22%" },
+  weekday: { textAlign: "center" },
+  button: {
+    flexGrow: 1,
+    alignItems: "center",
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: color.raised,
+    borderRadius: radius.control - space.xs,
+    backgroundColor: color.raised,
+  },
+  today: { borderColor: color.amber },
+  chosen: { borderColor: color.amber, backgroundColor: color.amber },
+  count: { textAlign: "center", letterSpacing: -0.3 },
+});
