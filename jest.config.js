@@ -3,10 +3,18 @@ const phone = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ["<rootDir>/tests/*.test.js"],
-    setupFilesAfterEnv: ["<rootDir>/tests/support/setup.js"],
+    roots: ["<rootDir>/tests/phone"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/phoneMocks.js"],
     transform: { ...transform, "\\.mjs$": "babel-jest" },
   };
 };
 
-module.exports = { projects: [phone("ios"), phone("android")], testTimeout: 120_000 };
+const node = {
+  displayName: "node",
+  roots: ["rules", "store", "project"].map((folder) => `<rootDir>/tests/${folder}`),
+  testEnvironment: "<rootDir>/tests/support/TimeZoneEnvironment.js",
+  setupFilesAfterEnv: ["<rootDir>/tests/support/seed.js"],
+  transform: { "\\.m?js$": "babel-jest" },
+};
+
+module.exports = { projects: [node, phone("ios"), phone("android")], testTimeout: 120_000 };

@@ -1,8 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { test } from "./support/fixtures.mjs";
-import { LIVED_IN_HOME } from "./support/homes.mjs";
-import { scenesOf } from "./support/scenes.mjs";
+import { LIVED_IN_HOME } from "../tests/support/homes.mjs";
+import { scenesOf } from "../tests/support/scenes.mjs";
 
 for (const [scene, show] of scenesOf(LIVED_IN_HOME)) {
   test(`axe finds nothing on ${scene}`, async ({ app, page }) => {

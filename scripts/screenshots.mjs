@@ -3,8 +3,8 @@ import { chromium } from "@playwright/test";
 
 import { launchOptions, PHONE, serve, SMALL_PHONE } from "../e2e/support/browser.mjs";
 import { drive } from "../e2e/support/driver.mjs";
-import { EXTREME_HOME, LIVED_IN_HOME } from "../e2e/support/homes.mjs";
-import { scenesOf } from "../e2e/support/scenes.mjs";
+import { EXTREME_HOME, LIVED_IN_HOME } from "../tests/support/homes.mjs";
+import { scenesOf } from "../tests/support/scenes.mjs";
 
 const README_SCENES = ["home", "plan", "sheet", "history", "rooms"];
 const SETS = {

@@ -7,7 +7,7 @@ export function drive(page, url) {
   return {
     page,
     find,
-    text: (text) => page.getByText(text).filter({ visible: true }),
+    waitFor: (id) => find(id).waitFor(),
     type: (field, text) => find(`field-${field}`).fill(text),
     choose: (field, value) => find(`field-${field}`).selectOption(value),
     stored: (key = KEYS.document) => page.evaluate((name) => localStorage.getItem(name), key),

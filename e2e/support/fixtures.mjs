@@ -5,22 +5,26 @@ import { drive } from "./driver.mjs";
 
 /** Every test gets `app`, and fails on any outside request or console error. */
 export const test = base.extend({
-  app: async ({ page }, provide) => {
+  app: async ({ page, context }, provide) => {
     const server = await serve("dist");
     const faults = [];
-    page.on("request", (request) => {
+    context.on("request", (request) => {
       const url = request.url();
       if (!url.startsWith(server.url) && !url.startsWith("data:")) faults.push(url);
     });
-    page.on("console", (message) => message.type() === "error" && faults.push(message.text()));
-    page.on("pageerror", (error) => faults.push(error.message));
+    context.on("console", (message) => message.type() === "error" && faults.push(message.text()));
+    context.on("weberror", (thrown) => faults.push(thrown.error().message));
 
     const app = drive(page, server.url);
     await provide({
       ...app,
+      expect,
       pickDay: app.type,
       relaunch: () => page.reload(),
       sees: (id, text) => expect(app.find(id)).toContainText(text),
+      lacks: (id) => expect(app.find(id)).toHaveCount(0),
+      holds: (field, text) => expect(app.find(`field-${field}`)).toHaveValue(text),
+      hears: (label) => expect(page.getByLabel(label, { exact: true })).toBeVisible(),
     });
     server.close();
     expect(faults).toEqual([]);

@@ -1,18 +1,25 @@
-/** Stands in for async-storage. Set `rejects` to make writes fail, or `delayMs` to slow them. */
+/**
+ * Stands in for async-storage. `refuses(kind, key)` makes a "read" or a "write" reject, and
+ * `delayMs` slows the writes.
+ */
 export function createMemoryStorage(entries = {}) {
   const items = new Map(Object.entries(entries));
-  const write = async (change) => {
-    if (storage.delayMs) await new Promise((resolve) => setTimeout(resolve, storage.delayMs));
-    if (storage.rejects) throw new Error("The disk is full");
-    change();
-  };
+
+  async function access(kind, key, perform) {
+    if (kind === "write" && storage.delayMs) {
+      await new Promise((resolve) => setTimeout(resolve, storage.delayMs));
+    }
+    if (storage.refuses(kind, key)) throw new Error(`The ${kind} of ${key} failed`);
+    return perform();
+  }
+
   const storage = {
     items,
-    rejects: false,
+    refuses: () => false,
     delayMs: 0,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: (key, text) => write(() => items.set(key, text)),
-    removeItem: (key) => write(() => items.delete(key)),
+    getItem: (key) => access("read", key, () => items.get(key) ?? null),
+    setItem: (key, text) => access("write", key, () => void items.set(key, text)),
+    removeItem: (key) => access("write", key, () => void items.delete(key)),
   };
   return storage;
 }

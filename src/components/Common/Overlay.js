@@ -24,7 +24,10 @@ export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow,
           style={[isSheet ? styles.foot : styles.middle, { paddingTop: insets.top + space.sm }]}
           onAccessibilityEscape={onClose}
         >
-          <View style={[styles.panel, isSheet && [styles.sheet, { paddingBottom: insets.bottom }]]}>
+          <View
+            testID="overlay"
+            style={[styles.panel, isSheet && [styles.sheet, { paddingBottom: insets.bottom }]]}
+          >
             {children}
           </View>
           <Pressable

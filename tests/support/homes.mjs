@@ -1,4 +1,4 @@
-import { aDoneRepair, aRepair, aStartedRepair } from "../../tests/support/samples.mjs";
+import { aDoneRepair, aRepair, aStartedRepair } from "./samples.mjs";
 
 const active = (id, title, room, priority, estimatedCost, dueDate) =>
   aRepair(id, { title, room, priority, estimatedCost, dueDate });

@@ -1,0 +1,96 @@
+/* global setTimeZone */
+import { beforeEach, describe, expect, test } from "@jest/globals";
+import * as fc from "fast-check";
+
+import { completionMoment, daysOfWeek, formatShortDay, toDate, toDay } from "../../src/rules/dates";
+import { repairValues, toDetails } from "../../src/rules/forms";
+import { inHistoryOrder, monthSections } from "../../src/rules/history";
+import { weeklyRhythm } from "../../src/rules/plan";
+import { anyDay, anyRepairs } from "../support/arbitraries";
+import { aDoneRepair, aRepair, many } from "../support/samples.mjs";
+
+// Santiago's clocks change at midnight, and Lord Howe's by half an hour.
+const ZONES = [
+  "America/Los_Angeles",
+  "America/New_York",
+  "America/Santiago",
+  "Asia/Kolkata",
+  "Australia/Lord_Howe",
+  "Pacific/Auckland",
+];
+const CLOCK_CHANGES = [
+  "2026-03-08",
+  "2026-04-05",
+  "2026-09-06",
+  "2026-09-27",
+  "2026-10-04",
+  "2026-11-01",
+];
+
+const day = fc.oneof(fc.constantFrom(...CLOCK_CHANGES), anyDay);
+const plusDays = (start, days) =>
+  new Date(Date.parse(start) + days * 86_400_000).toISOString().slice(0, 10);
+
+describe.each(ZONES)("in %s", (timeZone) => {
+  beforeEach(() => void setTimeZone(timeZone));
+
+  test("a due date is shown as itself", () => {
+    expect(formatShortDay("2026-05-01", "2026-01-01")).toBe("May 1");
+    fc.assert(fc.property(day, (due) => toDay(toDate(due)) === due));
+  });
+
+  test("a due date is the same after three edits", () => {
+    const resave = (repair) => ({ ...repair, ...toDetails(repairValues(repair)) });
+    const repair = aRepair("a", { dueDate: "2026-07-10" });
+    expect(resave(resave(resave(repair)))).toEqual(repair);
+  });
+
+  test.each([
+    ["monday", 1],
+    ["sunday", 0],
+  ])("a week is seven different days from a %s, with today among them", (weekStart, weekday) => {
+    fc.assert(
+      fc.property(day, (today) => {
+        const week = daysOfWeek(today, weekStart);
+        expect(week).toEqual(many(7, (offset) => plusDays(week[0], offset)));
+        expect(week).toContain(today);
+        expect(new Date(week[0]).getUTCDay()).toBe(weekday);
+      }),
+    );
+  });
+
+  test("a backdated job is done at noon, and counts on that day of the week", () => {
+    fc.assert(
+      fc.property(day, (chosen) => {
+        const completedAt = completionMoment(chosen, "2030-01-01T00:00:00.000Z");
+        expect(new Date(completedAt).toLocaleString("sv", { timeZone })).toBe(`${chosen} 12:00:00`);
+        const done = [{ ...aDoneRepair("a", 1), completedAt }];
+        const rhythm = weeklyRhythm(done, [], daysOfWeek(chosen, "monday"));
+        expect(rhythm.filter((cell) => cell.done.length > 0)).toEqual([
+          { day: chosen, due: [], done },
+        ]);
+      }),
+    );
+  });
+
+  test("a completion falls under its local month", () => {
+    const local = new Intl.DateTimeFormat("sv", { timeZone, year: "numeric", month: "2-digit" });
+    fc.assert(
+      fc.property(anyRepairs, (repairs) => {
+        for (const { key, data } of monthSections(inHistoryOrder(repairs))) {
+          for (const { completedAt } of data) expect(local.format(new Date(completedAt))).toBe(key);
+        }
+      }),
+      { numRuns: 50 },
+    );
+  });
+});
+
+test.each([
+  ["Pacific/Auckland", "2026-07"],
+  ["America/Los_Angeles", "2026-06"],
+])("in %s, 2026-06-30T13:00Z is under %s", (zone, key) => {
+  setTimeZone(zone);
+  const data = [{ ...aDoneRepair("a", 1), completedAt: "2026-06-30T13:00Z" }];
+  expect(monthSections(data)).toEqual([{ key, data }]);
+});

@@ -1,0 +1,71 @@
+import { describe, expect, test } from "@jest/globals";
+import * as fc from "fast-check";
+
+import en from "../../src/locales/en.json";
+import { formatMoney } from "../../src/rules/money";
+import { CURRENCY_SYMBOLS } from "../../src/rules/settings";
+import { costToText, readCost } from "../../src/rules/typedCost";
+
+function outcome(text, locale) {
+  const { problem, amount } = readCost(text, locale);
+  return problem ?? amount;
+}
+
+describe.each(["en-US", "de-DE", "fr-FR", "en-IN", "ar-EG"])("in %s", (locale) => {
+  test.each([
+    [40, ["40", " 40 ", "$40", "40 €", "40.", "٤٠", "４０", "४०", "\u200f40\u00a0zł"]],
+    [48.75, ["48,75", "48.75", "٤٨٫٧٥"]],
+    [0.5, [".5", "0,5"]],
+    [2480.6, ["2,480.60", "2.480,60", "2 480,60", "2'480.60", "2’480.6", "٢٬٤٨٠٫٦٠"]],
+    [125000, ["1,25,000"]],
+    [19.99, ["19.99"]],
+    [null, ["", "  "]],
+    [0, ["0", "0,00"]],
+    [1000000, ["1000000", "1.000.000"]],
+    ["costTooLarge", ["1000000.01", "9".repeat(400)]],
+    ["costNegative", ["-5", "−5", "-$5"]],
+    ["costDecimals", ["0.125", "0,125"]],
+    ["costSeparators", ["1.2.3", "1 2", "01,250.00", "1,250,00"]],
+    ["costRange", ["40-60", "40 – 60"]],
+    ["costNotANumber", ["1e3", "0x10", "abc", "4²", "50¢", "$", "."]],
+  ])("%s comes from %j", (expected, texts) => {
+    expect(texts.map((text) => outcome(text, locale))).toEqual(texts.map(() => expected));
+  });
+
+  test("whatever is shown or prefilled reads back as the same amount", () => {
+    const symbols = fc.constantFrom(...CURRENCY_SYMBOLS);
+    fc.assert(
+      fc.property(fc.nat(100_000_000), symbols, (cents, symbol) => {
+        const amount = cents / 100;
+        expect(readCost(formatMoney(amount, symbol, locale), locale)).toEqual({ amount });
+        expect(readCost(costToText(amount, locale), locale)).toEqual({ amount });
+      }),
+    );
+  });
+
+  test("any text gives whole cents within the limit, or a problem that has a message", () => {
+    const nearMisses = fc.string({ unit: fc.constantFrom(..."0123456789.,' ٫٬٤$€-e") });
+    fc.assert(
+      fc.property(fc.oneof(fc.string({ unit: "binary" }), nearMisses), (text) => {
+        const { problem, amount } = readCost(text, locale);
+        if (problem) expect(en.problem).toHaveProperty(problem);
+        else expect(String(amount)).toMatch(/^(null|1000000|\d{1,6}(\.\d\d?)?)$/);
+      }),
+      { numRuns: 1000 },
+    );
+  });
+});
+
+test.each([
+  ["1,250", "en-US", 1250],
+  ["1,250", "de-DE", "costAmbiguous"],
+  ["1.250", "de-DE", 1250],
+  ["1.250", "en-US", "costAmbiguous"],
+  ["1.250", "fr-FR", "costAmbiguous"],
+])("%s in %s gives %s", (text, locale, expected) => {
+  expect(outcome(text, locale)).toBe(expected);
+});
+
+test("an ambiguous amount offers both readings", () => {
+  expect(readCost("1.250", "en-US").values).toEqual({ whole: "1250", decimal: "1.25" });
+});

@@ -1,0 +1,75 @@
+import { expect, test } from "@jest/globals";
+import * as fc from "fast-check";
+import { readFileSync } from "node:fs";
+
+import { anyRepairs } from "../support/arbitraries";
+import { createMemoryStorage } from "../support/memoryStorage";
+import { openStore } from "../support/openStore";
+import { aDoneRepair, aRepair, documentOf, KEYS } from "../support/samples.mjs";
+
+const storageWith = (text) => createMemoryStorage({ [KEYS.document]: text });
+const withOne = (fields) => documentOf([aRepair("a", fields)]);
+
+test("the version 1 document opens whole, and a save leaves the rest of it as it was", async () => {
+  const text = readFileSync("tests/fixtures/version-1.json", "utf8");
+  const { repairs } = JSON.parse(text);
+  const storage = storageWith(text);
+  const state = await openStore(storage);
+  expect(state()).toMatchObject({
+    fault: null,
+    repairs,
+    settings: { currencySymbol: "€", weekStart: "sunday" },
+  });
+
+  await state().remove(repairs[0].id);
+  expect((await openStore(storage))().repairs).toEqual(repairs.slice(1));
+});
+
+test.each([
+  ["cut short", withOne().slice(0, 60)],
+  ["empty", ""],
+  ["null", "null"],
+  ["a list", "[]"],
+  ["without a version", '{"repairs":[]}'],
+  ["with an unknown room", withOne({ room: "attic" })],
+  ["with an impossible date", withOne({ dueDate: "2027-02-29" })],
+  ["with an impossible time", withOne({ createdAt: "2027-02-01T25:00:00Z" })],
+  ["with a cost as text", withOne({ estimatedCost: "40" })],
+  ["with a missing field", withOne({ note: undefined })],
+  ["with null for a repair", documentOf([null])],
+  ["with a done repair that has no cost", documentOf([aDoneRepair("a", null)])],
+  ["with a repeated id", documentOf([aRepair("a"), aRepair("a")])],
+])("a document %s is backed up, and no action writes over it", async (_name, text) => {
+  const storage = storageWith(text);
+  const state = await openStore(storage);
+  await state().add(aRepair("new"));
+  await state().eraseAll();
+  expect(state().fault).toMatchObject({ kind: "damaged", hasBackup: true });
+  expect(Object.fromEntries(storage.items)).toEqual({ [KEYS.document]: text, [KEYS.backup]: text });
+});
+
+test("wherever a document is cut, the whole repairs before the cut are offered back", async () => {
+  await fc.assert(
+    fc.asyncProperty(anyRepairs, fc.nat(), async (repairs, position) => {
+      const whole = documentOf(repairs);
+      const cut = whole.slice(0, position % whole.length);
+      const { fault } = (await openStore(storageWith(cut)))();
+      expect(fault.readable).toEqual(repairs.filter((one) => cut.includes(JSON.stringify(one))));
+    }),
+  );
+});
+
+test.each([
+  ["the settings key", '{"currencySymbol":"£","weekStart":"monday"}', "€", "£"],
+  ["the document's copy", "{oops", "€", "€"],
+  ["the defaults", '{"currencySymbol":7}', "?", "$"],
+])("settings come from %s, and never block the repairs", async (_name, key, copy, symbol) => {
+  const storage = createMemoryStorage({
+    [KEYS.document]: documentOf([aRepair("a")], { currencySymbol: copy }),
+    [KEYS.settings]: key,
+  });
+  expect((await openStore(storage))()).toMatchObject({
+    repairs: [{ id: "a" }],
+    settings: { currencySymbol: symbol },
+  });
+});

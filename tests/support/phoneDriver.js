@@ -1,0 +1,74 @@
+import { expect, jest } from "@jest/globals";
+import storage from "@react-native-async-storage/async-storage";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import App from "../../App";
+import { useRepairStore } from "../../src/store/useRepairStore";
+import { useToast } from "../../src/store/useToast";
+import { KEYS, NOW } from "./samples.mjs";
+
+const MOMENT_MS = 20;
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function fire(id, ...event) {
+  fireEvent(await screen.findByTestId(id), ...event);
+  await wait(MOMENT_MS);
+}
+
+async function start() {
+  for (const store of [useRepairStore, useToast]) store.setState(store.getInitialState(), true);
+  render(<App />);
+  await wait(MOMENT_MS);
+}
+
+/** Drives the app under a phone preset, by the same calls as the browser's driver. */
+export const app = {
+  storage,
+  wait,
+  fire,
+  waitFor: (id) => screen.findByTestId(id),
+
+  launch(document, { refuses = () => false } = {}) {
+    jest.useFakeTimers({ now: new Date(NOW) });
+    Object.assign(storage, { refuses, delayMs: 0 });
+    storage.items.clear();
+    if (document) storage.items.set(KEYS.document, document);
+    return start();
+  },
+  relaunch() {
+    screen.unmount();
+    return start();
+  },
+
+  async tap(...ids) {
+    for (const id of ids) await fire(id, "press");
+  },
+  type: (field, text) => fire(`field-${field}`, "changeText", text),
+  async choose(field, value) {
+    if (Platform.OS === "ios") await app.tap(`field-${field}`);
+    await fire(`${Platform.OS === "ios" ? "wheel" : "field"}-${field}`, "valueChange", value);
+  },
+  async pickDay(field, day) {
+    const date = new Date(`${day}T00:00:00`);
+    if (Platform.OS === "android") {
+      jest
+        .spyOn(DateTimePickerAndroid, "open")
+        .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    }
+    // On iOS the calendar stays unfolded after a pick.
+    if (!screen.queryByTestId("calendar")) await app.tap(`field-${field}`);
+    if (Platform.OS === "ios") await fire("calendar", "valueChange", {}, date);
+  },
+
+  failWrites: (shouldFail) => (storage.refuses = (kind) => shouldFail && kind === "write"),
+  stored: (key = KEYS.document) => storage.items.get(key) ?? null,
+
+  expect,
+  sees: async (id, text) =>
+    expect(await screen.findByTestId(id)).toHaveTextContent(text, { exact: false }),
+  lacks: (id) => expect(screen.queryByTestId(id)).toBeNull(),
+  holds: (field, text) => expect(screen.getByTestId(`field-${field}`)).toHaveDisplayValue(text),
+  hears: (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen(),
+};
