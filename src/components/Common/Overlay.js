@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { layout } from "../../styles/layout";
 import { color, radius, size, space } from "../../styles/theme";
+import { withoutEcho } from "./withoutEcho";
 
 /** A panel over the dimmed screen: a sheet at its foot, or a dialog in its middle. */
 export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow, children }) {
@@ -35,7 +36,7 @@ export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow,
             accessible={false}
             tabIndex={-1}
             style={styles.outside}
-            onPress={onTapOutside ?? onClose}
+            onPress={withoutEcho(onTapOutside ?? onClose)}
           />
         </View>
       </KeyboardAvoidingView>

@@ -1,13 +1,15 @@
 import { Pressable, StyleSheet } from "react-native";
 
 import { size } from "../../styles/theme";
+import { withoutEcho } from "./withoutEcho";
 
 /** Anything that can be tapped: it has a role, is thumb-sized and dims under the finger. */
-export default function Tappable({ style, ...props }) {
+export default function Tappable({ style, onPress, ...props }) {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={withoutEcho(onPress)}
       {...props}
     />
   );

@@ -12,11 +12,7 @@ export default function CrashScreen({ resetErrorBoundary }) {
       headline={t("crash.headline")}
       paragraphs={[t("crash.advice")]}
     >
-      <Button
-        testID="try-again"
-        label={t("action.tryAgain")}
-        onPress={() => resetErrorBoundary()}
-      />
+      <Button testID="try-again" label={t("action.tryAgain")} onPress={resetErrorBoundary} />
     </Notice>
   );
 }

@@ -8,7 +8,7 @@ export default function FormActions({ form, label, testID, onCancel }) {
   const { t } = useTranslation();
   return (
     <ActionBar problem={form.problem}>
-      <Button testID="cancel" kind="plain" label={t("action.cancel")} onPress={() => onCancel()} />
+      <Button testID="cancel" kind="plain" label={t("action.cancel")} onPress={onCancel} />
       <Button testID={testID} label={label} isBusy={form.isBusy} onPress={form.submit} />
     </ActionBar>
   );

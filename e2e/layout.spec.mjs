@@ -1,0 +1,39 @@
+import { expect } from "@playwright/test";
+
+import { launch } from "../tests/flows/helpers.mjs";
+import { EXTREME_HOME, LIVED_IN_HOME } from "../tests/support/homes.mjs";
+import { scenesOf } from "../tests/support/scenes.mjs";
+import { SMALL_PHONE } from "./support/browser.mjs";
+import { test } from "./support/fixtures.mjs";
+import { findLayoutFaults } from "./support/layoutFaults.mjs";
+
+test.describe("320 × 568 with doubled text and the longest values", () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  for (const [scene, show] of scenesOf(EXTREME_HOME)) {
+    test(`nothing is clipped or overlaps on ${scene}`, async ({ app, page }) => {
+      await show(app);
+      await app.doubleText();
+      expect(await page.evaluate(findLayoutFaults)).toEqual([]);
+    });
+  }
+});
+
+test.describe("360 × 640 with the keyboard open", () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  for (const [taps, field, button] of [
+    [["add-repair"], "title", "save"],
+    [["add-repair"], "note", "save"],
+    [["done-tap"], "final-cost", "done-confirm"],
+  ]) {
+    test(`${field} and ${button} are both in view`, async ({ app, page }) => {
+      await launch(app, ...LIVED_IN_HOME);
+      await app.tap(...taps);
+      await page.setViewportSize({ width: 360, height: 340 });
+      await app.tap(`field-${field}`);
+      await expect(app.find(`field-${field}`)).toBeInViewport({ ratio: 0.99 });
+      await expect(app.find(button)).toBeInViewport({ ratio: 1 });
+    });
+  }
+});

@@ -1,0 +1,57 @@
+// Generates both native projects, which takes no phone SDK, and reads what they declare.
+import { afterAll, beforeAll, expect, test } from "@jest/globals";
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+
+const project = mkdtempSync(join(tmpdir(), "home-repair-"));
+const generated = (file) => readFileSync(join(project, file), "utf8");
+const manifest = () => generated("android/app/src/main/AndroidManifest.xml");
+
+const permissionsIn = (xml) => xml.match(/<uses-permission[^>]*>/g) ?? [];
+const nameOf = (permission) => permission.match(/android:name="(.+?)"/)[1];
+const isRemoved = (permission) => permission.includes('tools:node="remove"');
+
+beforeAll(() => {
+  for (const part of ["app.json", "package.json", "plugins", "src/assets"]) {
+    cpSync(part, join(project, part), { recursive: true });
+  }
+  symlinkSync(resolve("node_modules"), join(project, "node_modules"), "junction");
+  execFileSync("npm", ["run", "expo", "--", "prebuild", "--no-install"], {
+    cwd: project,
+    stdio: "pipe",
+  });
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+test("Android is left with no permission, from the app or from any library", () => {
+  const libraries = readdirSync("node_modules", { recursive: true })
+    .filter((file) => /\/src\/(?!debug|test|androidTest)\w+\/AndroidManifest\.xml$/.test(file))
+    .map((file) => readFileSync(join("node_modules", file), "utf8"));
+  const asked = [manifest(), ...libraries].flatMap(permissionsIn).map(nameOf);
+  const removed = permissionsIn(manifest()).filter(isRemoved).map(nameOf);
+
+  expect(libraries.length).toBeGreaterThan(5);
+  expect(asked.filter((name) => !removed.includes(name))).toEqual([]);
+});
+
+test("Android neither backs the data up nor hands it to a new phone", () => {
+  expect(manifest()).toContain('android:allowBackup="false"');
+  const [, resource] = manifest().match(/android:dataExtractionRules="@(.+?)"/);
+  const rules = generated(`android/app/src/main/res/${resource}.xml`);
+  for (const route of ["cloud-backup", "device-transfer"]) {
+    const [, inside] = rules.split(route);
+    // async-storage keeps its data in a database.
+    expect(inside).toContain('<exclude domain="database" path="." />');
+    expect(inside).not.toContain("<include");
+  }
+});
+
+test("iOS has no usage description and stays out of iCloud", () => {
+  const info = generated("ios/HomeRepairTracker/Info.plist");
+  expect(info).not.toContain("UsageDescription");
+  expect(info).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+  expect(generated("ios/HomeRepairTracker/HomeRepairTracker.entitlements")).not.toContain("<key>");
+});

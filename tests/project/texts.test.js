@@ -1,0 +1,55 @@
+import { expect, test } from "@jest/globals";
+import { readdirSync, readFileSync } from "node:fs";
+
+import en from "../../src/locales/en.json";
+import { BOARD_FILTERS } from "../../src/rules/board";
+import { PRIORITIES, ROOMS, STATUSES } from "../../src/rules/repair";
+import { WEEK_STARTS } from "../../src/rules/settings";
+
+const source = readdirSync("src", { recursive: true })
+  .filter((file) => file.endsWith(".js"))
+  .map((file) => readFileSync(`src/${file}`, "utf8").replace(/^\s*(\/\/|\/?\*).*/gm, ""))
+  .join("\n");
+
+const found = (pattern) => [...source.matchAll(pattern)].map(([, text]) => text);
+
+const keysOf = (texts, prefix = "") =>
+  Object.entries(texts).flatMap(([name, value]) =>
+    typeof value === "string" || Array.isArray(value)
+      ? prefix + name.replace(/_(one|other)$/, "")
+      : keysOf(value, `${prefix}${name}.`),
+  );
+const KEYS = keysOf(en);
+
+// A call of `t`, or any text that starts like a key. `${…}` stands for any one name.
+const MENTIONS = [
+  ...found(/\bt\(\s*["`](.+?)["`]/g),
+  ...found(new RegExp(`["\`]((?:${Object.keys(en).join("|")})\\.[^"\`]+)["\`]`, "g")),
+  ...found(/problem(?:: |=\{\w+ && )"(\w+)"/g).map((name) => `problem.${name}`),
+];
+const covers = (mention, key) =>
+  new RegExp(`^${mention.replace(/\$\{.+?\}/g, "\\w+")}(\\.|$)`).test(key);
+
+test("every key that the source mentions exists", () => {
+  expect(MENTIONS.length).toBeGreaterThan(100);
+  expect(MENTIONS.filter((mention) => !KEYS.some((key) => covers(mention, key)))).toEqual([]);
+});
+
+test.each([
+  ["room", ROOMS],
+  ["tips", ROOMS],
+  ["priority", PRIORITIES],
+  ["status", STATUSES],
+  ["filter", BOARD_FILTERS],
+  ["weekStart", WEEK_STARTS],
+])("%s has a text for each value", (group, values) => {
+  expect(Object.keys(en[group])).toEqual(values);
+});
+
+test("no text is unused", () => {
+  const words = new Set(source.match(/\w+/g));
+  const isUsed = (key) =>
+    MENTIONS.some((mention) => covers(mention, key)) &&
+    key.split(".").every((name) => words.has(name));
+  expect(KEYS.filter((key) => !isUsed(key))).toEqual([]);
+});
