@@ -10,8 +10,15 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import "./src/i18n";
 import HomeScreen from "./src/screens/board/HomeScreen";
+import HistoryScreen from "./src/screens/history/HistoryScreen";
+import PlanScreen from "./src/screens/plan/PlanScreen";
 import CrashScreen from "./src/screens/recovery/CrashScreen";
 import RecoveryScreen from "./src/screens/recovery/RecoveryScreen";
+import DetailScreen from "./src/screens/repair/DetailScreen";
+import FormScreen from "./src/screens/repair/FormScreen";
+import RoomScreen from "./src/screens/rooms/RoomScreen";
+import RoomsScreen from "./src/screens/rooms/RoomsScreen";
+import SettingsScreen from "./src/screens/settings/SettingsScreen";
 import { useRepairStore } from "./src/store/useRepairStore";
 import { followClock } from "./src/store/useToday";
 import { fonts } from "./src/styles/fonts";
@@ -20,40 +27,19 @@ import { color, size } from "./src/styles/theme";
 const Stack = createNativeStackNavigator();
 const NIGHT = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.page } };
 
-// `getComponent` loads a screen's code when it is first opened.
+// Metro runs a module at its first use, which `getComponent` puts off until the screen opens.
 function Screens() {
   return (
     <NavigationContainer theme={NIGHT} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen
-          name="Form"
-          getComponent={() => require("./src/screens/repair/FormScreen").default}
-        />
-        <Stack.Screen
-          name="Detail"
-          getComponent={() => require("./src/screens/repair/DetailScreen").default}
-        />
-        <Stack.Screen
-          name="Plan"
-          getComponent={() => require("./src/screens/plan/PlanScreen").default}
-        />
-        <Stack.Screen
-          name="Rooms"
-          getComponent={() => require("./src/screens/rooms/RoomsScreen").default}
-        />
-        <Stack.Screen
-          name="Room"
-          getComponent={() => require("./src/screens/rooms/RoomScreen").default}
-        />
-        <Stack.Screen
-          name="History"
-          getComponent={() => require("./src/screens/history/HistoryScreen").default}
-        />
-        <Stack.Screen
-          name="Settings"
-          getComponent={() => require("./src/screens/settings/SettingsScreen").default}
-        />
+        <Stack.Screen name="Form" getComponent={() => FormScreen} />
+        <Stack.Screen name="Detail" getComponent={() => DetailScreen} />
+        <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+        <Stack.Screen name="Rooms" getComponent={() => RoomsScreen} />
+        <Stack.Screen name="Room" getComponent={() => RoomScreen} />
+        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,8 +1,10 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-const config = getDefaultConfig(__dirname);
+// Together, these run each module when it is first used instead of at launch. With live
+// bindings, default imports would still load at once. See docs/performance.md.
+process.env.EXPO_UNSTABLE_LIVE_BINDINGS = "false";
 
-// A named import's module runs when it is first used. Default imports still load at once.
+const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -21,7 +21,7 @@ export function inHistoryOrder(repairs) {
     .map(({ repair }) => repair);
 }
 
-/** Splits a history into local months: `{ key: "yyyy-MM", data }`. */
+/** Splits a history into local months: `{ key: "yyyy-MM", data, count, spent }`. */
 export function monthSections(history) {
   const months = [];
   let monthStart = Infinity;
@@ -33,7 +33,7 @@ export function monthSections(history) {
     }
     months.at(-1).data.push(repair);
   }
-  return months;
+  return months.map(({ key, data }) => ({ key, data, count: data.length, spent: spentOn(data) }));
 }
 
 function mostActiveRoom(history) {
@@ -54,7 +54,7 @@ export function lastTwelveMonths(months, today) {
   const thisMonth = startOfMonth(toDate(today));
   return Array.from({ length: 12 }, (_, index) => {
     const month = toMonth(subMonths(thisMonth, 11 - index));
-    return { month, spent: spentOn(months.find(({ key }) => key === month)?.data ?? []) };
+    return { month, spent: months.find(({ key }) => key === month)?.spent ?? 0 };
   });
 }
 

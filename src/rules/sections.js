@@ -4,3 +4,13 @@ export function sectionsOf(repairs, keys, keyOf) {
   for (const repair of repairs) sections.get(keyOf(repair)).data.push(repair);
   return [...sections.values()].filter(({ data }) => data.length > 0);
 }
+
+/** The sections cut down to their first `count` repairs. */
+export function firstRows(sections, count) {
+  let left = count;
+  return sections.flatMap((section) => {
+    const data = section.data.slice(0, left);
+    left -= data.length;
+    return data.length > 0 ? { ...section, data } : [];
+  });
+}

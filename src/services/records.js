@@ -11,7 +11,12 @@ export const MAX_DOCUMENT_BYTES = 1_700_000;
 export class StorageFullError extends Error {}
 
 const NO_DOCUMENT = { repairs: [], settings: null, damage: null };
-const bytesOf = (text) => new TextEncoder().encode(text).length;
+
+// Most of a document is ASCII, a byte each, and only the rest is worth encoding.
+function bytesOf(text) {
+  const rest = text.replace(/[ -~]+/g, "");
+  return text.length - rest.length + new TextEncoder().encode(rest).length;
+}
 
 /** Reads and writes the three storage keys. Calls must not overlap; a failed write rejects. */
 export function createRecords(storage) {

@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { inHistoryOrder, monthSections, spentOn, summarizeHistory } from "../../src/rules/history";
+import { inHistoryOrder, monthSections, summarizeHistory } from "../../src/rules/history";
 import { toCents } from "../../src/rules/money";
 import { createSearch } from "../../src/rules/search";
 import { anyRepairs } from "../support/arbitraries";
@@ -32,7 +32,7 @@ test("month subtotals add up to the total, to the cent", () => {
     fc.property(anyRepairs, (repairs) => {
       const cents = sum(repairs.map(({ finalCost }) => toCents(finalCost ?? 0)));
       const months = monthSections(inHistoryOrder(repairs));
-      expect(sum(months.map(({ data }) => toCents(spentOn(data))))).toBe(cents);
+      expect(sum(months.map(({ spent }) => toCents(spent)))).toBe(cents);
       expect(summaryOf(...repairs).total).toBe(cents / 100);
     }),
   );

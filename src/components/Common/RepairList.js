@@ -1,14 +1,23 @@
+import { useDeferredValue } from "react";
 import { SectionList } from "react-native";
 
+import { firstRows } from "../../rules/sections";
 import { layout } from "../../styles/layout";
 
-/** Repairs in sections. The first frame draws one screenful, and five stay mounted. */
-export default function RepairList({ clearsButton, contentStyle, ...props }) {
+const SCREENFUL = 8;
+
+/**
+ * Repairs in sections. The first frame draws one screenful, and so does the first frame after
+ * `filter` changes. The rest follows, and three screenfuls stay mounted.
+ */
+export default function RepairList({ sections, filter, clearsButton, contentStyle, ...props }) {
+  const isRefiltering = useDeferredValue(filter) !== filter;
+
   return (
     <SectionList
-      initialNumToRender={8}
-      maxToRenderPerBatch={12}
-      windowSize={5}
+      sections={isRefiltering ? firstRows(sections, SCREENFUL) : sections}
+      initialNumToRender={SCREENFUL}
+      windowSize={3}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

@@ -32,6 +32,7 @@ function Board({ repairs, symbol, today, onMarkDone }) {
     <RepairList
       testID="board"
       clearsButton
+      filter={filter}
       sections={boardSections(plan, filter, today)}
       renderItem={renderRow}
       renderSectionHeader={({ section }) => (

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { ARC, arcAt, TRACK, VIEW_BOX } from "./ringShape";
+import SweepingArc from "./SweepingArc";
 
 // Long enough for the sheet, or the screen that covered Home, to get out of the way.
 const SWEEP_DELAY_MS = 250;
@@ -23,7 +24,6 @@ export default function ScoreRing({ fill }) {
     };
   }, [fill, arc.to]);
 
-  const SweepingArc = arc.from !== null && require("./SweepingArc").default;
   return (
     <View style={StyleSheet.absoluteFill}>
       <Svg viewBox={VIEW_BOX} width="100%" height="100%">

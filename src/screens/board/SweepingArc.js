@@ -14,7 +14,7 @@ const AnimatedCircle = createAnimatedComponent(Circle);
 
 export default function SweepingArc({ from, to }) {
   const fill = useSharedValue(from);
-  const animatedProps = useAnimatedProps(() => arcAt(fill.get()));
+  const animatedProps = useAnimatedProps(() => arcAt(fill.get()), [fill]);
 
   useEffect(() => {
     fill.set(withTiming(to, { duration: SWEEP_MS }));

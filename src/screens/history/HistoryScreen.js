@@ -32,21 +32,21 @@ function HistoryScreen({ repairs, symbol, today }) {
   const [query, setQuery] = useState("");
   const hasHistory = history.length > 0;
   const matches = hasHistory && !isBlank(query) ? search(query) : null;
-  const tally = (key, done) =>
-    t(key, { count: done.length, total: formatMoney(spentOn(done), symbol) });
+  const tally = (key, count, spent) => t(key, { count, total: formatMoney(spent, symbol) });
 
   return (
     <Page name="history" title={t("history.title")} hasInputs>
       <RepairList
         testID="history"
         {...lift.listProps}
+        filter={query}
         sections={matches ? monthSections(matches) : months}
         renderItem={renderRow}
-        renderSectionHeader={({ section: { key, data } }) => (
+        renderSectionHeader={({ section: { key, count, spent } }) => (
           <SectionTitle
             testID={`month-${key}`}
             title={formatDate(key, t("format.month"))}
-            aside={tally("history.monthTally", data)}
+            aside={tally("history.monthTally", count, spent)}
           />
         )}
         ListHeaderComponent={
@@ -57,7 +57,7 @@ function HistoryScreen({ repairs, symbol, today }) {
             {hasHistory && (
               <SearchBox
                 query={query}
-                result={matches && tally("history.matchTally", matches)}
+                result={matches && tally("history.matchTally", matches.length, spentOn(matches))}
                 onChange={setQuery}
               />
             )}

@@ -28,6 +28,7 @@ function Timeline({ repairs, symbol, weekStart, today, onMarkDone }) {
     <RepairList
       testID="timeline"
       clearsButton
+      filter={chosenDay}
       sections={chosen ? daySections(chosen) : timelineSections(plan, today, week)}
       renderItem={renderRow}
       renderSectionHeader={({ section: { key } }) => (

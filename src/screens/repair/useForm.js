@@ -11,7 +11,6 @@ export default function useForm({ initialValues, schema, save, onSaved }) {
     initialValues,
     validationSchema: schema,
     validateOnChange: attempts > 0,
-    onSubmit: (values) => saving.run(() => save(values), onSaved),
   });
 
   const scroller = useRef(null);
@@ -36,8 +35,10 @@ export default function useForm({ initialValues, schema, save, onSaved }) {
       frameRef: name === firstInvalidName ? firstInvalid : undefined,
       onChange: (value) => formik.setFieldValue(name, value),
     }),
+    // Not Formik's own submit, which draws the form three more times before the write starts.
     async submit() {
-      await formik.submitForm();
+      if (schema.isValidSync(formik.values)) return saving.run(() => save(formik.values), onSaved);
+      await formik.validateForm();
       setAttempts((count) => count + 1);
     },
   };

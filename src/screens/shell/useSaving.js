@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { startTransition, useRef, useState } from "react";
 
 /** Runs a store action that ends a form or dialog: once, however often it is tapped. */
 export default function useSaving() {
@@ -9,7 +9,8 @@ export default function useSaving() {
   async function run(action, onSaved) {
     if (isLocked.current) return;
     isLocked.current = true;
-    setStatus({ isBusy: true, problem: null });
+    // As a transition, so that the write does not wait for the form to be redrawn.
+    startTransition(() => setStatus({ isBusy: true, problem: null }));
 
     const outcome = await action();
     if (outcome.problem) {
