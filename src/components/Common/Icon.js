@@ -1,5 +1,4 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-
+import { Ionicons } from "../../styles/fonts";
 import { color } from "../../styles/theme";
 
 export default function Icon({ name, tone = "ink", size = 22 }) {

@@ -1,0 +1,13 @@
+import { readdirSync, readFileSync } from "node:fs";
+
+export const IONICONS = "node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons";
+
+/** The Ionicons whose names are quoted in the source, with their code points. */
+export function namedGlyphs() {
+  const source = readdirSync("src", { recursive: true })
+    .filter((file) => file.endsWith(".js"))
+    .map((file) => readFileSync(`src/${file}`, "utf8"))
+    .join();
+  const all = JSON.parse(readFileSync(`${IONICONS}/glyphmaps/Ionicons.json`, "utf8"));
+  return Object.fromEntries(Object.entries(all).filter(([name]) => source.includes(`"${name}"`)));
+}
