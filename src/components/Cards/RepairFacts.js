@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm + 2,
     paddingVertical: 2,
     borderRadius: radius.pill,
-    backgroundColor: color.raised,
+    backgroundColor: color.page,
   },
 });

@@ -27,18 +27,18 @@ function SettingsScreen({ navigation, symbol, weekStart }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.content, styles.groups]}
       >
-        <View style={styles.group}>
-          <PickerField
-            name="currency"
-            label={t("settings.currency")}
-            value={symbol}
-            options={CURRENCY_SYMBOLS.map((value) => ({ value, label: value }))}
-            onChange={(currencySymbol) => change({ currencySymbol })}
-          />
-          <Words kind="small" tone="faded">
-            {t("settings.noConversion")}
-          </Words>
-        </View>
+        <PickerField
+          name="currency"
+          label={t("settings.currency")}
+          value={symbol}
+          options={CURRENCY_SYMBOLS.map((value) => ({ value, label: value }))}
+          onChange={(currencySymbol) => change({ currencySymbol })}
+          hint={
+            <Words kind="small" tone="faded">
+              {t("settings.noConversion")}
+            </Words>
+          }
+        />
         <ChoiceField
           name="week"
           label={t("settings.weekStart")}
@@ -47,7 +47,7 @@ function SettingsScreen({ navigation, symbol, weekStart }) {
           onChange={(value) => change({ weekStart: value })}
         />
         <EraseCard onErased={() => navigation.popTo("Home")} />
-        <View style={styles.group}>
+        <View style={styles.about}>
           <Words kind="strong">{t("settings.aboutTitle")}</Words>
           <Words kind="small" tone="faded">
             {t("settings.about")}
@@ -62,5 +62,5 @@ export default withSavedState(SettingsScreen);
 
 const styles = StyleSheet.create({
   groups: { gap: space.lg },
-  group: { gap: 6 },
+  about: { gap: 6 },
 });
