@@ -1,8 +1,9 @@
 import { useDeferredValue } from "react";
-import { SectionList } from "react-native";
+import { Platform, SectionList } from "react-native";
 
 import { firstRows } from "../../rules/sections";
 import { layout } from "../../styles/layout";
+import RemeasuredCell from "./RemeasuredCell";
 
 const SCREENFUL = 8;
 
@@ -18,6 +19,7 @@ export default function RepairList({ sections, filter, clearsButton, contentStyl
       sections={isRefiltering ? firstRows(sections, SCREENFUL) : sections}
       initialNumToRender={SCREENFUL}
       windowSize={3}
+      CellRendererComponent={Platform.select({ web: RemeasuredCell })}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

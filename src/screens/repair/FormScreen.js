@@ -1,83 +1,13 @@
-import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { useState } from "react";
 
-import ScreenFrame from "../../components/Common/ScreenFrame";
-import { newRepairValues, repairSchema, repairValues, toDetails, toEdit } from "../../rules/forms";
-import { isDone } from "../../rules/repair";
-import { useRepairStore } from "../../store/useRepairStore";
-import { layout } from "../../styles/layout";
-import { notify } from "../shell/notify";
 import withSavedState from "../shell/withSavedState";
-import CompletionFields from "./CompletionFields";
-import DeleteButton from "./DeleteButton";
-import DetailFields from "./DetailFields";
-import FormActions from "./FormActions";
-import LeaveGuard from "./LeaveGuard";
-import useForm from "./useForm";
+import RepairForm from "./RepairForm";
 
-/** Adds a repair, in `route.params.room` if there is one, or edits `route.params.id`. */
-function FormScreen({ navigation, route, repairs, symbol, weekStart, today }) {
-  const { t } = useTranslation();
+function FormScreen({ route, repairs, ...context }) {
   const { id, room } = route.params ?? {};
+  // Found once, so that the form is not redrawn by its own save or emptied by its own Delete.
   const [repair] = useState(() => repairs.find((other) => other.id === id));
-  const isSettledRef = useRef(false);
-  const context = { symbol, today, weekStart };
-
-  function leave(screens) {
-    isSettledRef.current = true;
-    navigation.pop(screens);
-  }
-
-  function save(values) {
-    const { add, edit } = useRepairStore.getState();
-    if (!repair) return add(toDetails(values));
-    return edit(id, toEdit(values, repair, new Date().toISOString()));
-  }
-
-  const form = useForm({
-    initialValues: repair ? repairValues(repair) : newRepairValues(room),
-    schema: repairSchema(repair, today),
-    save,
-    onSaved: ({ after }) => {
-      notify({ message: t(repair ? "toast.edited" : "toast.added"), subject: after.title });
-      leave(1);
-    },
-  });
-
-  return (
-    <ScreenFrame
-      name="form"
-      title={t(repair ? "form.editTitle" : "form.addTitle")}
-      hasInputs
-      onBack={navigation.goBack}
-      footer={
-        <FormActions
-          form={form}
-          testID="save"
-          label={t("action.save")}
-          onCancel={navigation.goBack}
-        />
-      }
-    >
-      <ScrollView {...form.scrollProps} contentContainerStyle={[layout.content, styles.fields]}>
-        <DetailFields bind={form.bind} {...context}>
-          {repair && isDone(repair) && (
-            <CompletionFields
-              cost={form.bind("finalCost")}
-              day={form.bind("completedOn")}
-              {...context}
-            />
-          )}
-        </DetailFields>
-        {/* Edit lies on top of the repair's Detail, and both go. */}
-        {repair && <DeleteButton repair={repair} onDeleted={() => leave(2)} />}
-      </ScrollView>
-      <LeaveGuard isDirty={form.isDirty} isBusy={form.isBusy} isSettledRef={isSettledRef} />
-    </ScreenFrame>
-  );
+  return <RepairForm repair={repair} room={room} {...context} />;
 }
 
 export default withSavedState(FormScreen);
-
-const styles = StyleSheet.create({ fields: { gap: 14 } });

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import { aRepair, many } from "../tests/support/samples.mjs";
+import { aRepair, many } from "./samples.mjs";
 
 const DAY_MS = 86_400_000;
 const ROOMS = ["kitchen", "bathroom", "bedroom", "balcony", "living", "utility"];
