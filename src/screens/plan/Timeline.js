@@ -12,6 +12,8 @@ import useRepairRow from "../shell/useRepairRow";
 import NextStep from "./NextStep";
 import WeekStrip from "./WeekStrip";
 
+const CELLS_UNDER_HEADER = 6;
+
 function Timeline({ repairs, symbol, weekStart, today, onMarkDone }) {
   const { t } = useTranslation();
   const renderRow = useRepairRow({ today, symbol, showsRoom: true });
@@ -29,6 +31,7 @@ function Timeline({ repairs, symbol, weekStart, today, onMarkDone }) {
       testID="timeline"
       clearsButton
       filter={chosenDay}
+      initialNumToRender={CELLS_UNDER_HEADER}
       sections={chosen ? daySections(chosen) : timelineSections(plan, today, week)}
       renderItem={renderRow}
       renderSectionHeader={({ section: { key } }) => (
