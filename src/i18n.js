@@ -12,4 +12,5 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export default i18n;
+/** For code outside React, and for list rows, where `useTranslation` is slow to mount. */
+export const t = i18n.getFixedT("en");

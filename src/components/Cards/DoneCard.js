@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "../../i18n";
 import { formatShortDay, toDay } from "../../rules/dates";
 import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
@@ -12,8 +12,6 @@ import Words from "../Common/Words";
 import EstimateGap from "./EstimateGap";
 
 function DoneCard({ repair, today, symbol, onOpen }) {
-  const { t } = useTranslation();
-
   return (
     <Tappable
       testID={`repair-${repair.id}`}

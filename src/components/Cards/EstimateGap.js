@@ -1,5 +1,4 @@
-import { useTranslation } from "react-i18next";
-
+import { t } from "../../i18n";
 import { overEstimate } from "../../rules/history";
 import { formatMoney } from "../../rules/money";
 import Words from "../Common/Words";
@@ -8,7 +7,6 @@ const KEY_BY_SIGN = { 1: "gap.over", 0: "gap.none", "-1": "gap.under" };
 
 /** How far a done repair came over or under its estimate. */
 export default function EstimateGap({ repair, symbol, style }) {
-  const { t } = useTranslation();
   const over = overEstimate(repair);
   if (over === null) return null;
 

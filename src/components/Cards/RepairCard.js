@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "../../i18n";
 import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
@@ -12,8 +12,6 @@ import RepairFacts from "./RepairFacts";
 
 /** An active repair. With `onMarkDone` it has a check button. */
 function RepairCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
-  const { t } = useTranslation();
-
   return (
     <View style={[layout.card, styles.card]}>
       <Tappable

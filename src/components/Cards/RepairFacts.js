@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { t } from "../../i18n";
 import { formatShortDay } from "../../rules/dates";
 import { isDone, isOverdue } from "../../rules/repair";
 import { layout } from "../../styles/layout";
@@ -14,7 +14,6 @@ function dueKey(repair, today) {
 
 /** The priority chip, the status and, for an active repair, the due date. */
 export default function RepairFacts({ repair, today }) {
-  const { t } = useTranslation();
   const showsDue = repair.dueDate !== null && !isDone(repair);
 
   return (

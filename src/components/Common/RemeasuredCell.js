@@ -7,11 +7,13 @@ import { View } from "react-native";
  */
 export default function RemeasuredCell({ onLayout, onFocusCapture, children }) {
   const cell = useRef(null);
+  const hasMounted = useRef(false);
 
   useEffect(() => {
-    cell.current.measure((x, y, width, height) =>
-      onLayout?.({ nativeEvent: { layout: { x, y, width, height } } }),
-    );
+    const report = (x, y, width, height) =>
+      onLayout({ nativeEvent: { layout: { x, y, width, height } } });
+    if (hasMounted.current) cell.current.measure(report);
+    hasMounted.current = true;
   });
 
   return (

@@ -1,15 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import Tappable from "../../components/Common/Tappable";
 import Words from "../../components/Common/Words";
+import { t } from "../../i18n";
 import { formatDate } from "../../rules/dates";
 import { layout, useHasLargeText } from "../../styles/layout";
 import { color, radius, space } from "../../styles/theme";
 
 /** The button's words are all in its spoken label, for voice control. "Mon" would not be. */
 export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
-  const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const tone = (usual) => (isChosen ? "onAmber" : usual);
 

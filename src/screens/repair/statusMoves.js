@@ -1,5 +1,5 @@
 // The moves that act at once and stay on the screen.
-import i18n from "../../i18n";
+import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
 import { notify, notifyProblem } from "../shell/notify";
 
@@ -11,17 +11,17 @@ function report({ problem, after, score }, message, { onUndo, onRetry } = {}) {
 }
 
 export async function startWork({ id }) {
-  report(await useRepairStore.getState().start(id), i18n.t("toast.started"));
+  report(await useRepairStore.getState().start(id), t("toast.started"));
 }
 
 async function undoReopen(done) {
   const { id, finalCost, completedAt } = done;
   const outcome = await useRepairStore.getState().finish(id, { finalCost, completedAt });
   // The toast holds the only copy of the cost, so a failure keeps its Undo.
-  report(outcome, i18n.t("toast.restored"), { onRetry: () => undoReopen(done) });
+  report(outcome, t("toast.restored"), { onRetry: () => undoReopen(done) });
 }
 
 export async function reopenWork({ id }) {
   const outcome = await useRepairStore.getState().reopen(id);
-  report(outcome, i18n.t("toast.reopened"), { onUndo: () => undoReopen(outcome.before) });
+  report(outcome, t("toast.reopened"), { onUndo: () => undoReopen(outcome.before) });
 }
