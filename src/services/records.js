@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from "../rules/settings";
 import { decodeDocument, decodeSettings, encodeDocument, encodeSettings } from "./documentFormat";
 
-export const DOCUMENT_KEY = "homeRepair.document";
-export const SETTINGS_KEY = "homeRepair.settings";
-export const BACKUP_KEY = "homeRepair.backup";
+const DOCUMENT_KEY = "homeRepair.document";
+const SETTINGS_KEY = "homeRepair.settings";
+const BACKUP_KEY = "homeRepair.backup";
 
 // Android saves a value over about 2 MiB and then cannot read it. The gap is for status moves.
 export const MAX_DOCUMENT_BYTES = 1_700_000;

@@ -5,9 +5,9 @@ import { aRepair } from "./samples.mjs";
 
 const date = fc.date({ min: new Date(2025, 0), max: new Date(2028, 0), noInvalidDate: true });
 
-export const anyMoment = date.map((when) => when.toISOString());
+const anyMoment = date.map((when) => when.toISOString());
 export const anyDay = anyMoment.map((moment) => moment.slice(0, 10));
-export const anyCost = fc.nat(100_000_000).map((cents) => cents / 100);
+const anyCost = fc.nat(100_000_000).map((cents) => cents / 100);
 
 export const anyDetails = fc.record(
   {
