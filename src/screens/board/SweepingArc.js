@@ -14,6 +14,7 @@ const AnimatedCircle = createAnimatedComponent(Circle);
 
 export default function SweepingArc({ from, to }) {
   const fill = useSharedValue(from);
+  // The dependency list is for the browser, where no Babel plugin finds it.
   const animatedProps = useAnimatedProps(() => arcAt(fill.get()), [fill]);
 
   useEffect(() => {
