@@ -16,8 +16,8 @@ export function drive(page, url) {
       for (const id of ids) await find(id).click();
     },
 
-    /** Starts the app at `now` with `document` as all that is stored. */
-    async launch(document, now = NOW) {
+    /** Starts the app at `NOW` with `document` as all that is stored. */
+    async launch(document) {
       await page.goto(`${url}metadata.json`);
       await page.evaluate(
         ([key, text]) => {
@@ -26,7 +26,7 @@ export function drive(page, url) {
         },
         [KEYS.document, document],
       );
-      await page.clock.setSystemTime(now);
+      await page.clock.setSystemTime(NOW);
       await page.goto(url);
       await page.getByRole("main").waitFor();
     },

@@ -1,15 +1,12 @@
 import { expect, test } from "@jest/globals";
-import { readdirSync, readFileSync } from "node:fs";
 
+import { appSource } from "../../scripts/appSource.mjs";
 import en from "../../src/locales/en.json";
 import { BOARD_FILTERS } from "../../src/rules/board";
 import { PRIORITIES, ROOMS, STATUSES } from "../../src/rules/repair";
 import { WEEK_STARTS } from "../../src/rules/settings";
 
-const source = readdirSync("src", { recursive: true })
-  .filter((file) => file.endsWith(".js"))
-  .map((file) => readFileSync(`src/${file}`, "utf8").replace(/^\s*(\/\/|\/?\*).*/gm, ""))
-  .join("\n");
+const source = appSource().replace(/^\s*(\/\/|\/?\*).*/gm, "");
 
 const found = (pattern) => [...source.matchAll(pattern)].map(([, text]) => text);
 

@@ -12,6 +12,7 @@ import useRepairRow from "../shell/useRepairRow";
 import NextStep from "./NextStep";
 import WeekStrip from "./WeekStrip";
 
+// The tall header leaves room for less than the usual screenful.
 const CELLS_UNDER_HEADER = 6;
 
 function Timeline({ repairs, symbol, weekStart, today, onMarkDone }) {
