@@ -8,14 +8,13 @@ import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import "./src/i18n";
 import HomeScreen from "./src/screens/board/HomeScreen";
+import DetailScreen from "./src/screens/detail/DetailScreen";
+import FormScreen from "./src/screens/form/FormScreen";
 import HistoryScreen from "./src/screens/history/HistoryScreen";
 import PlanScreen from "./src/screens/plan/PlanScreen";
 import CrashScreen from "./src/screens/recovery/CrashScreen";
 import RecoveryScreen from "./src/screens/recovery/RecoveryScreen";
-import DetailScreen from "./src/screens/repair/DetailScreen";
-import FormScreen from "./src/screens/repair/FormScreen";
 import RoomScreen from "./src/screens/rooms/RoomScreen";
 import RoomsScreen from "./src/screens/rooms/RoomsScreen";
 import SettingsScreen from "./src/screens/settings/SettingsScreen";

@@ -1,3 +1,5 @@
+const { readdirSync } = require("node:fs");
+
 const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 
@@ -5,14 +7,31 @@ const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
 const NOT_IN_HERMES =
   "randomUUID getRandomValues toSorted groupBy PluralRules Segmenter RelativeTimeFormat ListFormat formatToParts";
 
-const mayNotImport = (folder, layers, packages = []) => ({
-  files: [`src/${folder}/**`],
-  rules: {
-    "no-restricted-imports": [
-      "error",
-      { paths: packages, patterns: layers.map((layer) => `**/${layer}/*`) },
-    ],
-  },
+// What each folder of src may import, besides itself.
+const SHARED = ["components", "styles", "rules", "i18n.js"];
+const MAY_IMPORT = {
+  ...Object.fromEntries(
+    readdirSync(`${__dirname}/src/screens`).map((area) => [
+      `screens/${area}`,
+      ["features", "store", ...SHARED],
+    ]),
+  ),
+  features: ["store", ...SHARED],
+  store: ["services", "rules"],
+  services: ["rules"],
+  components: ["styles", "rules", "i18n.js"],
+  styles: ["assets"],
+  rules: [],
+};
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: `src/${folder}`,
+  from: "src",
+  except: [folder, ...allowed],
+}));
+
+const mayNotImport = (folders, regex) => ({
+  files: folders.map((folder) => `src/${folder}/**`),
+  rules: { "no-restricted-imports": ["error", { patterns: [{ regex }] }] },
 });
 
 module.exports = defineConfig([
@@ -21,6 +40,15 @@ module.exports = defineConfig([
   {
     files: ["App.js", "index.js", "src/**"],
     rules: {
+      "import/order": [
+        "error",
+        {
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "always",
+          groups: ["external", ["parent", "sibling"]],
+        },
+      ],
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
       "no-restricted-globals": ["error", ...NETWORK],
       "no-restricted-properties": [
         "error",
@@ -30,10 +58,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  mayNotImport("rules", ["services", "store", "components", "screens"], ["react", "react-native"]),
-  mayNotImport("services", ["store", "components", "screens"]),
-  mayNotImport("store", ["components", "screens"]),
-  mayNotImport("components", ["services", "store", "screens"]),
+  // A rule takes no package but these, so it can hold no state and draw nothing.
+  mayNotImport(["rules"], "^(?!\\.|date-fns/|yup$|pluralize$)"),
+  mayNotImport(["services", "components", "styles"], "^(zustand|@react-navigation)"),
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   { files: ["bench/**"], languageOptions: { globals: { scheduler: "readonly" } } },
 ]);

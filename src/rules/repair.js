@@ -49,7 +49,7 @@ export function startRepair(repair, now) {
   return { ...repair, status: "in_progress", startedAt: now, updatedAt: now };
 }
 
-export function finishRepair(repair, completion, now) {
+export function markRepairDone(repair, completion, now) {
   if (isDone(repair)) return null;
   return withCompletion({ ...repair, status: "done", updatedAt: now }, completion);
 }

@@ -1,8 +1,14 @@
-import { createRepair, editRepair, finishRepair, reopenRepair, startRepair } from "../rules/repair";
+import { createWriteQueue } from "./writeQueue";
+import {
+  createRepair,
+  editRepair,
+  markRepairDone,
+  reopenRepair,
+  startRepair,
+} from "../rules/repair";
 import { countByStatus, scoreChange } from "../rules/score";
 import { DEFAULT_SETTINGS } from "../rules/settings";
-import { createRecords, StorageFullError } from "../services/records";
-import { createWriteQueue } from "./writeQueue";
+import { createRepairStorage, StorageFullError } from "../services/repairStorage";
 
 const UNREADABLE = { kind: "unreadable", readable: [], hasBackup: false };
 const now = () => new Date().toISOString();
@@ -12,11 +18,11 @@ const now = () => new Date().toISOString();
  * An action never rejects: it gives `{ problem }` where nothing was saved.
  */
 export const repairState = (storage, newId) => (set, get) => {
-  const records = createRecords(storage);
+  const repairStorage = createRepairStorage(storage);
   const inTurn = createWriteQueue(storage.otherTabs);
 
   async function load() {
-    const { hasDocument, ...saved } = await records.load();
+    const { hasDocument, ...saved } = await repairStorage.load();
     // iOS rejects an unreadable value once and then calls it missing. That is no fresh install.
     if (hasDocument || get().fault !== UNREADABLE) set({ ...saved, isLoaded: true });
   }
@@ -35,7 +41,7 @@ export const repairState = (storage, newId) => (set, get) => {
       return (await change(get())) ?? {};
     });
 
-  async function commit(repairs, save = records.saveRepairs) {
+  async function commit(repairs, save = repairStorage.saveRepairs) {
     await save(repairs, get().settings);
     set({ repairs, fault: null });
   }
@@ -67,15 +73,20 @@ export const repairState = (storage, newId) => (set, get) => {
     add: (details) =>
       act(async ({ repairs }) => {
         const after = createRepair(newId(), details, now());
-        await commit([...repairs, after], records.saveRepairsWithinLimit);
+        await commit([...repairs, after], repairStorage.saveRepairsWithinLimit);
         return { after };
       }),
 
     edit: (id, changes) =>
-      replace(id, (repair, at) => editRepair(repair, changes, at), records.saveRepairsWithinLimit),
+      replace(
+        id,
+        (repair, at) => editRepair(repair, changes, at),
+        repairStorage.saveRepairsWithinLimit,
+      ),
 
     start: (id) => replace(id, startRepair),
-    finish: (id, completion) => replace(id, (repair, at) => finishRepair(repair, completion, at)),
+    markDone: (id, completion) =>
+      replace(id, (repair, at) => markRepairDone(repair, completion, at)),
     reopen: (id) => replace(id, reopenRepair),
 
     remove: (id) => act(({ repairs }) => commit(repairs.filter((repair) => repair.id !== id))),
@@ -83,13 +94,13 @@ export const repairState = (storage, newId) => (set, get) => {
     changeSettings: (changes) =>
       act(async ({ settings: current }) => {
         const settings = { ...current, ...changes };
-        await records.saveSettings(settings);
+        await repairStorage.saveSettings(settings);
         set({ settings });
       }),
 
-    eraseAll: () =>
+    deleteAllData: () =>
       act(async ({ repairs, settings }) => {
-        await records.erase(repairs, settings);
+        await repairStorage.erase(repairs, settings);
         set({ repairs: [], settings: DEFAULT_SETTINGS });
       }),
 

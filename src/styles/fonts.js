@@ -1,7 +1,7 @@
 // One import for each weight: the package's root would bundle every font it has.
+import createIconSet from "@expo/vector-icons/createIconSet";
 import { Nunito_600SemiBold } from "@expo-google-fonts/nunito/600SemiBold";
 import { Nunito_800ExtraBold } from "@expo-google-fonts/nunito/800ExtraBold";
-import createIconSet from "@expo/vector-icons/createIconSet";
 
 import glyphs from "../assets/ionicons.json";
 

@@ -26,7 +26,7 @@ export const layout = StyleSheet.create({
   },
   cardPadding: { paddingHorizontal: space.gutter, paddingVertical: 14 },
   // An equal share of a wrapping row. A browser also keeps it as wide as its longest word.
-  share: { flexGrow: 1, flexBasis: 0, minWidth: Platform.select({ web: "min-content" }) },
+  equalWidth: { flexGrow: 1, flexBasis: 0, minWidth: Platform.select({ web: "min-content" }) },
 });
 
 /** A phone cannot size a cell by its longest word, so grids there take fewer columns. */

@@ -1,13 +1,19 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { finishRepair, isActive, isDone, reopenRepair, startRepair } from "../../src/rules/repair";
+import {
+  markRepairDone,
+  isActive,
+  isDone,
+  reopenRepair,
+  startRepair,
+} from "../../src/rules/repair";
 import { countByStatus, scoreChange, scoreOf } from "../../src/rules/score";
 import { anyRepairs } from "../support/arbitraries";
 import { aDoneRepair, aRepair, aStartedRepair } from "../support/samples.mjs";
 
 const AT = "2027-03-09T10:00:00.000Z";
-const finish = (repair) => finishRepair(repair, { finalCost: null, completedAt: AT }, AT);
+const finish = (repair) => markRepairDone(repair, { finalCost: null, completedAt: AT }, AT);
 const unrounded = (repairs) => scoreOf(countByStatus(repairs), 10);
 const after = (move, moved, repairs) => repairs.map((one) => (one === moved ? move(one, AT) : one));
 

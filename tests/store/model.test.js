@@ -14,8 +14,8 @@ const weighted = (weight, ...kinds) => ({ weight, arbitrary: fc.constantFrom(...
 
 const anyAction = fc.record({
   kind: fc.oneof(
-    weighted(100, "add", "add", "edit", "start", "finish", "reopen", "remove", "changeSettings"),
-    weighted(1, "eraseAll"),
+    weighted(100, "add", "add", "edit", "start", "markDone", "reopen", "remove", "changeSettings"),
+    weighted(1, "deleteAllData"),
   ),
   target: fc.nat(),
   details: anyDetails,
@@ -38,7 +38,7 @@ const argumentsOf = ({ kind, id, details, completion, currencySymbol }) =>
 function confirmed(model, { kind, id, details, completion, currencySymbol }, newId, now) {
   const { repairs, settings } = model;
   const times = { createdAt: now, updatedAt: now };
-  if (kind === "eraseAll") return EMPTY;
+  if (kind === "deleteAllData") return EMPTY;
   if (kind === "changeSettings") return { repairs, settings: { ...settings, currencySymbol } };
   if (kind === "add")
     return { settings, repairs: [...repairs, aRepair(newId, { ...details, ...times })] };
@@ -47,7 +47,7 @@ function confirmed(model, { kind, id, details, completion, currencySymbol }, new
   const changes = {
     edit: details,
     start: { status: "in_progress", startedAt: now },
-    finish: { status: "done", ...completion },
+    markDone: { status: "done", ...completion },
     reopen: { status: "open", finalCost: null, completedAt: null },
   }[kind];
   const change = (one) => (one.id === id ? { ...one, ...changes, updatedAt: now } : one);

@@ -43,7 +43,7 @@ test.each([
   const storage = storageWith(text);
   const state = await openStore(storage);
   await state().add(aRepair("new"));
-  await state().eraseAll();
+  await state().deleteAllData();
   expect(state().fault).toMatchObject({ kind: "damaged", hasBackup: true });
   expect(Object.fromEntries(storage.items)).toEqual({ [KEYS.document]: text, [KEYS.backup]: text });
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { MAX_DOCUMENT_BYTES } from "../../src/services/records";
+import { MAX_DOCUMENT_BYTES } from "../../src/services/repairStorage";
 import { createMemoryStorage } from "../support/memoryStorage";
 import { openStore } from "../support/openStore";
 import { aRepair, documentOf, KEYS, many } from "../support/samples.mjs";
@@ -39,7 +39,7 @@ test("the limit refuses growth alone", async () => {
   expect(LIMIT - bytesIn(storage)).toBeGreaterThanOrEqual(0);
   expect(LIMIT - bytesIn(storage)).toBeLessThan(3500);
 
-  for (const { id } of repairs.slice(0, 150)) await state().finish(id, COMPLETION);
+  for (const { id } of repairs.slice(0, 150)) await state().markDone(id, COMPLETION);
   expect(bytesIn(storage)).toBeGreaterThan(LIMIT);
   const retitle = (title) => state().edit("500", { details: { title } });
   expect(await retitle("Longer")).toEqual({ problem: "storageFull" });
@@ -60,6 +60,6 @@ test("Delete all data removes all three keys", async () => {
   await state().recover({ keepReadable: false });
   await state().changeSettings({ weekStart: "sunday" });
   expect(storage.items.size).toBe(3);
-  await state().eraseAll();
+  await state().deleteAllData();
   expect(storage.items.size).toBe(0);
 });

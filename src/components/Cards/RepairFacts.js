@@ -5,7 +5,7 @@ import { formatShortDay } from "../../rules/dates";
 import { isDone, isOverdue } from "../../rules/repair";
 import { layout } from "../../styles/layout";
 import { color, priorityTone, radius, space } from "../../styles/theme";
-import Words from "../Common/Words";
+import AppText from "../Common/AppText";
 
 function dueKey(repair, today) {
   if (isOverdue(repair, today)) return "due.overdue";
@@ -18,16 +18,16 @@ export default function RepairFacts({ repair, today }) {
 
   return (
     <View style={[layout.row, styles.facts]}>
-      <Words kind="small" tone={priorityTone[repair.priority]} style={styles.chip}>
+      <AppText kind="small" tone={priorityTone[repair.priority]} style={styles.chip}>
         {t(`priority.${repair.priority}`)}
-      </Words>
-      <Words kind="small" tone={isDone(repair) ? "done" : "faded"}>
+      </AppText>
+      <AppText kind="small" tone={isDone(repair) ? "done" : "faded"}>
         {t(`status.${repair.status}`)}
-      </Words>
+      </AppText>
       {showsDue && (
-        <Words kind="small" tone={isOverdue(repair, today) ? "alert" : "faded"}>
+        <AppText kind="small" tone={isOverdue(repair, today) ? "alert" : "faded"}>
           {t(dueKey(repair, today), { day: formatShortDay(repair.dueDate, today) })}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { space } from "../../styles/theme";
-import Words from "../Common/Words";
 import RepairFacts from "./RepairFacts";
+import { space } from "../../styles/theme";
+import AppText from "../Common/AppText";
 
 const LONG_TITLE = 32;
 
@@ -10,16 +10,16 @@ const LONG_TITLE = 32;
 export default function RepairHeadline({ lead, repair, today }) {
   return (
     <View>
-      <Words kind="small" tone="amber">
+      <AppText kind="small" tone="amber">
         {lead}
-      </Words>
-      <Words
+      </AppText>
+      <AppText
         kind={repair.title.length > LONG_TITLE ? "section" : "title"}
         maxFontSizeMultiplier={1.5}
         style={styles.title}
       >
         {repair.title}
-      </Words>
+      </AppText>
       <RepairFacts repair={repair} today={today} />
     </View>
   );

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import { color, radius, size, space } from "../../styles/theme";
+import AppText from "./AppText";
 import Tappable from "./Tappable";
-import Words from "./Words";
+import { color, radius, size, space } from "../../styles/theme";
 
 const LABEL_TONE = { main: "onAmber", plain: "ink", danger: "alert" };
 
@@ -14,9 +14,9 @@ export default function Button({ label, kind = "main", isBusy = false, style, ..
       style={[styles.button, kind === "main" && styles.main, isBusy && styles.busy, style]}
       {...props}
     >
-      <Words kind="strong" tone={LABEL_TONE[kind]} style={styles.label}>
+      <AppText kind="strong" tone={LABEL_TONE[kind]} style={styles.label}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -1,26 +1,25 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { space } from "../../styles/theme";
 import ActionBar from "./ActionBar";
+import AppText from "./AppText";
 import Button from "./Button";
 import Overlay from "./Overlay";
-import Words from "./Words";
+import { t } from "../../i18n";
+import { space } from "../../styles/theme";
 
 /** Asks before a loss. `question` names a group of texts under "confirm". */
 export default function ConfirmDialog({ question, subject, saving, onConfirm, onCancel }) {
-  const { t } = useTranslation();
   const text = t(`confirm.${question}`, { returnObjects: true });
   const cancel = () => !saving?.isBusy && onCancel();
 
   return (
     <Overlay label={text.title} onClose={cancel}>
       <ScrollView contentContainerStyle={styles.text}>
-        <Words kind="section" role="heading" aria-level={2}>
+        <AppText kind="section" role="heading" aria-level={2}>
           {text.title}
-        </Words>
-        {subject && <Words kind="strong">{subject}</Words>}
-        <Words tone="faded">{text.message}</Words>
+        </AppText>
+        {subject && <AppText kind="strong">{subject}</AppText>}
+        <AppText tone="faded">{text.message}</AppText>
       </ScrollView>
       <ActionBar problem={saving?.problem}>
         <Button testID="dialog-cancel" kind="plain" label={text.no} onPress={cancel} />

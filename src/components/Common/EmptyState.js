@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { color, radius, space } from "../../styles/theme";
+import AppText from "./AppText";
 import Icon from "./Icon";
-import Words from "./Words";
+import { color, radius, space } from "../../styles/theme";
 
 export default function EmptyState({ icon, message, children }) {
   return (
@@ -10,9 +10,9 @@ export default function EmptyState({ icon, message, children }) {
       <View style={styles.halo}>
         <Icon name={icon} tone="amber" size={28} />
       </View>
-      <Words tone="faded" style={styles.message}>
+      <AppText tone="faded" style={styles.message}>
         {message}
-      </Words>
+      </AppText>
       {children}
     </View>
   );

@@ -1,11 +1,10 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 
 import { announce } from "./announce";
-import Words from "./Words";
+import AppText from "./AppText";
+import { t } from "../../i18n";
 
 export default function ErrorText({ problem, values, ...props }) {
-  const { t } = useTranslation();
   const message = problem && t(`problem.${problem}`, values);
 
   useEffect(() => {
@@ -14,8 +13,8 @@ export default function ErrorText({ problem, values, ...props }) {
 
   if (!message) return null;
   return (
-    <Words kind="smallStrong" tone="alert" role="alert" {...props}>
+    <AppText kind="smallStrong" tone="alert" role="alert" {...props}>
       {message}
-    </Words>
+    </AppText>
   );
 }

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { color, size, space } from "../../styles/theme";
 import IconButton from "./IconButton";
+import { t } from "../../i18n";
+import { color, size, space } from "../../styles/theme";
 
 export default function FloatingButton({ onPress }) {
-  const { t } = useTranslation();
   return (
     <IconButton
       testID="add-repair"

@@ -1,15 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { color, space } from "../../styles/theme";
-import IconButton from "./IconButton";
-import Words from "./Words";
 
 /** A header, a body and an optional footer, clear of the system bars and the keyboard. */
 export default function ScreenFrame({ name, title, onBack, footer, hasInputs = false, children }) {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (
@@ -24,7 +23,7 @@ export default function ScreenFrame({ name, title, onBack, footer, hasInputs = f
               onPress={onBack}
             />
           )}
-          <Words
+          <AppText
             kind="title"
             role="heading"
             aria-level={1}
@@ -32,7 +31,7 @@ export default function ScreenFrame({ name, title, onBack, footer, hasInputs = f
             style={styles.title}
           >
             {title}
-          </Words>
+          </AppText>
         </View>
         <View style={layout.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}

@@ -1,19 +1,19 @@
 import { StyleSheet, View } from "react-native";
 
+import AppText from "./AppText";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
-import Words from "./Words";
 
 /** A label with its value at the end of the line, which a screen reader reads as one. */
 export default function Stat({ label, value, kind = "strong", tone, testID }) {
   return (
     <View accessible style={[layout.spread, styles.row]}>
-      <Words kind="small" tone="faded">
+      <AppText kind="small" tone="faded">
         {label}
-      </Words>
-      <Words testID={testID} kind={kind} tone={tone} style={styles.value}>
+      </AppText>
+      <AppText testID={testID} kind={kind} tone={tone} style={styles.value}>
         {value}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from "react-native";
 
-import { size } from "../../styles/theme";
 import { withoutEcho } from "./withoutEcho";
+import { size } from "../../styles/theme";
 
 /** Anything that can be tapped: it has a role, is thumb-sized and dims under the finger. */
 export default function Tappable({ style, onPress, ...props }) {

@@ -1,43 +1,42 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AppText from "./AppText";
+import Tappable from "./Tappable";
+import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { color, radius, size, space } from "../../styles/theme";
-import Tappable from "./Tappable";
-import Words from "./Words";
 
 // At larger sizes the toast would push the list off a small phone.
 const TEXT_CAP = { maxFontSizeMultiplier: 1.5 };
 
 /** Takes room of its own under the content, beside the floating button, so it covers nothing. */
 export default function Toast({ message, subject, score, isError, onUndo, isBesideButton }) {
-  const { t } = useTranslation();
   const hasRisen = score && Number(score.to) > Number(score.from);
 
   return (
     <View testID="toast" style={[styles.toast, isBesideButton && styles.besideButton]}>
       <View role="alert" style={layout.fill}>
         <View style={layout.row}>
-          <Words {...TEXT_CAP} kind="smallStrong" tone={isError ? "alert" : "ink"}>
+          <AppText {...TEXT_CAP} kind="smallStrong" tone={isError ? "alert" : "ink"}>
             {message}
-          </Words>
+          </AppText>
           {score && (
-            <Words {...TEXT_CAP} kind="smallStrong" tone={hasRisen ? "done" : "faded"}>
+            <AppText {...TEXT_CAP} kind="smallStrong" tone={hasRisen ? "done" : "faded"}>
               {t("toast.score", score)}
-            </Words>
+            </AppText>
           )}
         </View>
         {subject && (
-          <Words {...TEXT_CAP} kind="small" tone="faded" numberOfLines={1}>
+          <AppText {...TEXT_CAP} kind="small" tone="faded" numberOfLines={1}>
             {subject}
-          </Words>
+          </AppText>
         )}
       </View>
       {onUndo && (
         <Tappable testID="undo" aria-label={t("action.undo")} style={styles.undo} onPress={onUndo}>
-          <Words kind="smallStrong" tone="amber">
+          <AppText kind="smallStrong" tone="amber">
             {t("action.undo")}
-          </Words>
+          </AppText>
         </Tappable>
       )}
     </View>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { color, radius, space } from "../../styles/theme";
+import AppText from "../Common/AppText";
 import Tappable from "../Common/Tappable";
-import Words from "../Common/Words";
 
 /** One of a few `options`, all in view: a segmented control, or with `isChips` a row of chips. */
 export default function Choices({ name, label, value, options, onChange, isChips }) {
@@ -23,9 +23,9 @@ export default function Choices({ name, label, value, options, onChange, isChips
             // On the web only the button role answers to the space bar.
             onKeyUp={({ key }) => key === " " && choose()}
           >
-            <Words kind={isChips ? "smallStrong" : "strong"} tone={isChosen ? "onAmber" : "ink"}>
+            <AppText kind={isChips ? "smallStrong" : "strong"} tone={isChosen ? "onAmber" : "ink"}>
               {option.label}
-            </Words>
+            </AppText>
           </Tappable>
         );
       })}

@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { size } from "../../styles/theme";
-import IconButton from "../Common/IconButton";
 import DayInput from "./DayInput";
 import Field, { controlProps } from "./Field";
+import { t } from "../../i18n";
+import { size } from "../../styles/theme";
+import IconButton from "../Common/IconButton";
 
 /** A calendar day, or "" for none. */
 export default function DateField({ value, onChange, limits, isOptional, ...field }) {
-  const { t } = useTranslation();
   // A new input after each clear has no open calendar and no half-typed date.
   const [timesCleared, setTimesCleared] = useState(0);
   const clear = () => {

@@ -1,18 +1,17 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { endOfDay } from "date-fns/endOfDay";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, Platform } from "react-native";
 
+import PickerButton from "./PickerButton";
+import { t } from "../../i18n";
 import { firstWeekday, formatDate, toDate, toDay } from "../../rules/dates";
 import { color } from "../../styles/theme";
 import ButtonRow from "../Common/ButtonRow";
-import Disclosure from "./Disclosure";
 
 /** The phone's own calendar: a dialog on Android, and unfolded under the field on iOS. */
 export default function DayInput(props) {
   const { control, error, value, onChange, today, latest, weekStart, children } = props;
-  const { t } = useTranslation();
   const [isUnfolded, setUnfolded] = useState(false);
 
   const calendar = {
@@ -36,7 +35,7 @@ export default function DayInput(props) {
   return (
     <>
       <ButtonRow>
-        <Disclosure
+        <PickerButton
           {...control}
           aria-expanded={isUnfolded}
           error={error}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../Common/AppText";
 import ErrorText from "../Common/ErrorText";
-import Words from "../Common/Words";
 
 /** What a control needs so that tests and screen readers can tie it to its label and error. */
 export const controlProps = ({ name, label, error }) => ({
@@ -15,7 +15,7 @@ export const controlProps = ({ name, label, error }) => ({
 export default function Field({ name, label, error, hint, frameRef, children }) {
   return (
     <View ref={frameRef} style={styles.field}>
-      <Words kind="strong">{label}</Words>
+      <AppText kind="strong">{label}</AppText>
       {children}
       <ErrorText testID={`error-${name}`} id={`error-${name}`} {...error} />
       {hint}

@@ -2,11 +2,11 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
+import { controlBox, controlText } from "./controlStyles";
+import Field, { controlProps } from "./Field";
+import PickerButton from "./PickerButton";
 import { color, size, type } from "../../styles/theme";
 import Icon from "../Common/Icon";
-import { controlBox, controlText } from "./controlStyles";
-import Disclosure from "./Disclosure";
-import Field, { controlProps } from "./Field";
 
 /** One of `options`, each `{ value, label }`. The value "" is the placeholder. */
 export default function PickerField({ value, options, onChange, ...field }) {
@@ -27,7 +27,7 @@ export default function PickerField({ value, options, onChange, ...field }) {
     };
     return (
       <Field {...field}>
-        <Disclosure
+        <PickerButton
           {...controlProps(field)}
           aria-expanded={isWheelOpen}
           error={field.error}

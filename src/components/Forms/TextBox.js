@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput } from "react-native";
 
-import { color } from "../../styles/theme";
 import { controlBox, controlText } from "./controlStyles";
+import { color } from "../../styles/theme";
 
 export default function TextBox({ error, ...props }) {
   return (

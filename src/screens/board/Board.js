@@ -1,21 +1,20 @@
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import RepairList from "../../components/Common/RepairList";
+import EmptyBoard from "./EmptyBoard";
+import ScoreBanner from "./ScoreBanner";
 import SectionTitle from "../../components/Common/SectionTitle";
 import Choices from "../../components/Forms/Choices";
+import RepairList from "../../features/lists/RepairList";
+import useRepairRow from "../../features/lists/useRepairRow";
+import { t } from "../../i18n";
 import { BOARD_FILTERS, boardSections } from "../../rules/board";
 import { inPlanOrder } from "../../rules/plan";
 import { countByStatus } from "../../rules/score";
 import { layout } from "../../styles/layout";
 import { roomIcon } from "../../styles/theme";
-import useRepairRow from "../shell/useRepairRow";
-import EmptyBoard from "./EmptyBoard";
-import ScoreBanner from "./ScoreBanner";
 
 function Board({ repairs, symbol, today, onMarkDone }) {
-  const { t } = useTranslation();
   const renderRow = useRepairRow({ today, symbol, onMarkDone });
   const counts = useMemo(() => countByStatus(repairs), [repairs]);
   const plan = useMemo(() => inPlanOrder(repairs, today), [repairs, today]);

@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import Button from "../../components/Common/Button";
 import EmptyState from "../../components/Common/EmptyState";
+import { t } from "../../i18n";
 import { space } from "../../styles/theme";
 
 export default function EmptyBoard({ repairCount, activeCount, filter }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   if (activeCount > 0) return <EmptyState icon="funnel" message={t(`board.noMatch.${filter}`)} />;

@@ -1,13 +1,11 @@
-import { useTranslation } from "react-i18next";
-
-import useMarkDoneSheet from "../repair/useMarkDoneSheet";
-import Page from "../shell/Page";
-import withSavedState from "../shell/withSavedState";
 import Board from "./Board";
 import HubBar from "./HubBar";
+import useMarkDoneSheet from "../../features/markDone/useMarkDoneSheet";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { t } from "../../i18n";
 
 function HomeScreen({ repairs, symbol, today }) {
-  const { t } = useTranslation();
   const [sheet, openSheet] = useMarkDoneSheet();
 
   return (

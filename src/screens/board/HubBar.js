@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../../components/Common/AppText";
 import Icon from "../../components/Common/Icon";
 import Tappable from "../../components/Common/Tappable";
-import Words from "../../components/Common/Words";
+import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
 
@@ -17,7 +17,6 @@ const DESTINATIONS = [
 ];
 
 function HubBar() {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
@@ -27,13 +26,13 @@ function HubBar() {
           key={name}
           testID={`nav-${name}`}
           aria-label={t(`hub.${name}`)}
-          style={[layout.share, styles.button]}
+          style={[layout.equalWidth, styles.button]}
           onPress={() => navigation.navigate(route)}
         >
           <Icon name={icon} />
-          <Words kind="captionStrong" maxFontSizeMultiplier={1.5}>
+          <AppText kind="captionStrong" maxFontSizeMultiplier={1.5}>
             {t(`hub.${name}`)}
-          </Words>
+          </AppText>
         </Tappable>
       ))}
     </View>

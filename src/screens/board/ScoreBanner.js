@@ -1,18 +1,17 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import ScoreRing from "./ScoreRing";
+import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Stat from "../../components/Common/Stat";
-import Words from "../../components/Common/Words";
+import { t } from "../../i18n";
 import { STATUSES } from "../../rules/repair";
 import { scoreOf } from "../../rules/score";
 import { layout, useHasLargeText } from "../../styles/layout";
 import { space } from "../../styles/theme";
-import ScoreRing from "./ScoreRing";
 
 function ScoreBanner({ counts }) {
-  const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const score = scoreOf(counts);
 
@@ -25,12 +24,12 @@ function ScoreBanner({ counts }) {
         style={styles.gauge}
       >
         <ScoreRing fill={(score ?? 0) / 100} />
-        <Words testID="score" kind="figure" maxFontSizeMultiplier={2}>
+        <AppText testID="score" kind="figure" maxFontSizeMultiplier={2}>
           {score ?? t("none")}
-        </Words>
+        </AppText>
       </View>
-      <View style={[layout.share, styles.counts, hasLargeText && styles.below]}>
-        <Words kind="strong">{t("score.name")}</Words>
+      <View style={[layout.equalWidth, styles.counts, hasLargeText && styles.below]}>
+        <AppText kind="strong">{t("score.name")}</AppText>
         {STATUSES.map((status) => (
           <Stat
             key={status}

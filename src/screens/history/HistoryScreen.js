@@ -1,32 +1,31 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import SearchBox from "./SearchBox";
+import SpendingBanner from "./SpendingBanner";
+import useKeyboardLift from "./useKeyboardLift";
 import EmptyState from "../../components/Common/EmptyState";
-import RepairList from "../../components/Common/RepairList";
 import SectionTitle from "../../components/Common/SectionTitle";
+import RepairList from "../../features/lists/RepairList";
+import useRepairRow from "../../features/lists/useRepairRow";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { t } from "../../i18n";
 import { formatDate } from "../../rules/dates";
 import { inHistoryOrder, monthSections, spentOn } from "../../rules/history";
 import { formatMoney } from "../../rules/money";
 import { createSearch } from "../../rules/search";
 import { isBlank } from "../../rules/text";
 import { layout } from "../../styles/layout";
-import Page from "../shell/Page";
-import useRepairRow from "../shell/useRepairRow";
-import withSavedState from "../shell/withSavedState";
-import SearchBox from "./SearchBox";
-import SpendingBanner from "./SpendingBanner";
-import useKeyboardLift from "./useKeyboardLift";
 
 function HistoryScreen({ repairs, symbol, today }) {
-  const { t } = useTranslation();
   const renderRow = useRepairRow({ today, symbol });
   const lift = useKeyboardLift();
   const history = useMemo(() => inHistoryOrder(repairs), [repairs]);
   const months = useMemo(() => monthSections(history), [history]);
   const search = useMemo(
     () => createSearch(history, t("room", { returnObjects: true })),
-    [history, t],
+    [history],
   );
 
   const [query, setQuery] = useState("");

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import Words from "../../components/Common/Words";
+import AppText from "../../components/Common/AppText";
+import { t } from "../../i18n";
 import { formatDate } from "../../rules/dates";
 import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
@@ -13,7 +13,6 @@ const EMPTY = 2;
 const SHORTEST = 6;
 
 export default function MonthBars({ year, symbol }) {
-  const { t } = useTranslation();
   const highest = Math.max(...year.map(({ spent }) => spent));
   const heightOf = (spent) =>
     spent === 0 ? EMPTY : Math.max(SHORTEST, (TALLEST * spent) / highest);
@@ -21,12 +20,12 @@ export default function MonthBars({ year, symbol }) {
   return (
     <View style={styles.chart}>
       <View style={layout.spread}>
-        <Words kind="small" tone="faded">
+        <AppText kind="small" tone="faded">
           {t("history.lastTwelve")}
-        </Words>
-        <Words kind="small" tone="faded">
+        </AppText>
+        <AppText kind="small" tone="faded">
           {t("history.highest", { cost: formatMoney(highest, symbol) })}
-        </Words>
+        </AppText>
       </View>
       <View style={styles.bars}>
         {year.map(({ month, spent }) => {
@@ -43,9 +42,14 @@ export default function MonthBars({ year, symbol }) {
               <View
                 style={[styles.bar, isCurrent && styles.current, { height: heightOf(spent) }]}
               />
-              <Words kind="caption" tone="faded" maxFontSizeMultiplier={1.5} style={styles.initial}>
+              <AppText
+                kind="caption"
+                tone="faded"
+                maxFontSizeMultiplier={1.5}
+                style={styles.initial}
+              >
                 {name[0]}
-              </Words>
+              </AppText>
             </View>
           );
         })}

@@ -1,15 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../../components/Common/AppText";
 import IconButton from "../../components/Common/IconButton";
-import Words from "../../components/Common/Words";
 import TextBox from "../../components/Forms/TextBox";
+import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { size, space } from "../../styles/theme";
 
 export default function SearchBox({ query, result, onChange }) {
-  const { t } = useTranslation();
-
   return (
     <>
       <View style={styles.row}>
@@ -35,9 +33,9 @@ export default function SearchBox({ query, result, onChange }) {
         )}
       </View>
       {result && (
-        <Words testID="search-result" kind="strong" tone="amber" role="status" aria-live="polite">
+        <AppText testID="search-result" kind="strong" tone="amber" role="status" aria-live="polite">
           {result}
-        </Words>
+        </AppText>
       )}
     </>
   );

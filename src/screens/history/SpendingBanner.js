@@ -1,30 +1,29 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import MonthBars from "./MonthBars";
+import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
-import Words from "../../components/Common/Words";
+import { t } from "../../i18n";
 import { lastTwelveMonths, summarizeHistory } from "../../rules/history";
 import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
-import MonthBars from "./MonthBars";
 
 // Longer than "$12,345.00", the largest type no longer fits a small phone.
 const LONG_TOTAL = 10;
 
 function SpendingBanner({ history, months, symbol, today }) {
-  const { t } = useTranslation();
   const { total, average, room } = summarizeHistory(history);
   const totalText = formatMoney(total, symbol);
 
   const figure = (name, value, look) => (
     <View accessible style={styles.figure}>
-      <Words kind="small" tone="faded">
+      <AppText kind="small" tone="faded">
         {t(`history.figure.${name}`)}
-      </Words>
-      <Words testID={`history-${name}`} kind="strong" {...look}>
+      </AppText>
+      <AppText testID={`history-${name}`} kind="strong" {...look}>
         {value ?? t("none")}
-      </Words>
+      </AppText>
     </View>
   );
 

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 
 import RepairHeadline from "../../components/Cards/RepairHeadline";
 import Banner from "../../components/Common/Banner";
 import Button from "../../components/Common/Button";
 import EmptyState from "../../components/Common/EmptyState";
 import Tappable from "../../components/Common/Tappable";
-import { startWork } from "../repair/statusMoves";
+import { startWork } from "../../features/actions/oneTapActions";
+import { t } from "../../i18n";
 
 export default function NextStep({ repair, today, onMarkDone }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   if (!repair) {

@@ -1,12 +1,10 @@
-import { useTranslation } from "react-i18next";
-
-import useMarkDoneSheet from "../repair/useMarkDoneSheet";
-import Page from "../shell/Page";
-import withSavedState from "../shell/withSavedState";
 import Timeline from "./Timeline";
+import useMarkDoneSheet from "../../features/markDone/useMarkDoneSheet";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { t } from "../../i18n";
 
 function PlanScreen({ repairs, symbol, weekStart, today }) {
-  const { t } = useTranslation();
   const [sheet, openSheet] = useMarkDoneSheet();
 
   return (

@@ -1,22 +1,21 @@
 import { memo, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import NextStep from "./NextStep";
+import WeekStrip from "./WeekStrip";
 import EmptyState from "../../components/Common/EmptyState";
-import RepairList from "../../components/Common/RepairList";
 import SectionTitle from "../../components/Common/SectionTitle";
+import RepairList from "../../features/lists/RepairList";
+import useRepairRow from "../../features/lists/useRepairRow";
+import { t } from "../../i18n";
 import { daysOfWeek, formatDate } from "../../rules/dates";
 import { daySections, inPlanOrder, timelineSections, weeklyRhythm } from "../../rules/plan";
 import { layout } from "../../styles/layout";
-import useRepairRow from "../shell/useRepairRow";
-import NextStep from "./NextStep";
-import WeekStrip from "./WeekStrip";
 
 // The tall header leaves room for less than the usual screenful.
 const CELLS_UNDER_HEADER = 6;
 
 function Timeline({ repairs, symbol, weekStart, today, onMarkDone }) {
-  const { t } = useTranslation();
   const renderRow = useRepairRow({ today, symbol, showsRoom: true });
   const week = useMemo(() => daysOfWeek(today, weekStart), [today, weekStart]);
   const plan = useMemo(() => inPlanOrder(repairs, today), [repairs, today]);

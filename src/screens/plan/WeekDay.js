@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../../components/Common/AppText";
 import Tappable from "../../components/Common/Tappable";
-import Words from "../../components/Common/Words";
 import { t } from "../../i18n";
 import { formatDate } from "../../rules/dates";
 import { layout, useHasLargeText } from "../../styles/layout";
@@ -13,16 +13,16 @@ export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
   const tone = (usual) => (isChosen ? "onAmber" : usual);
 
   const count = (name, activeTone) => (
-    <Words kind="caption" tone={tone(counts[name] ? activeTone : "faded")} style={styles.count}>
+    <AppText kind="caption" tone={tone(counts[name] ? activeTone : "faded")} style={styles.count}>
       {counts.due + counts.done > 0 ? t(`plan.count.${name}`, counts) : "·"}
-    </Words>
+    </AppText>
   );
 
   return (
-    <View style={[layout.share, styles.column, hasLargeText && styles.wide]}>
-      <Words aria-hidden kind="caption" tone={isToday ? "amber" : "faded"} style={styles.weekday}>
+    <View style={[layout.equalWidth, styles.column, hasLargeText && styles.wide]}>
+      <AppText aria-hidden kind="caption" tone={isToday ? "amber" : "faded"} style={styles.weekday}>
         {formatDate(day, "EEE")}
-      </Words>
+      </AppText>
       <Tappable
         testID={`day-${day}`}
         aria-label={t("plan.spokenDay", { ...counts, day: formatDate(day, t("format.spokenDay")) })}
@@ -34,9 +34,9 @@ export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
         style={[styles.button, isToday && styles.today, isChosen && styles.chosen]}
         onPress={onPress}
       >
-        <Words kind="strong" tone={tone("ink")}>
+        <AppText kind="strong" tone={tone("ink")}>
           {formatDate(day, "d")}
-        </Words>
+        </AppText>
         {count("due", "amber")}
         {count("done", "done")}
       </Tappable>

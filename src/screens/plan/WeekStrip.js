@@ -1,11 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import WeekDay from "./WeekDay";
+import { t } from "../../i18n";
 
 export default function WeekStrip({ rhythm, today, chosenDay, onChoose }) {
-  const { t } = useTranslation();
-
   return (
     <View role="group" aria-label={t("plan.rhythm")} style={styles.strip}>
       {rhythm.map(({ day, due, done }) => (

@@ -1,10 +1,8 @@
-import { useTranslation } from "react-i18next";
-
-import Button from "../../components/Common/Button";
 import Notice from "./Notice";
+import Button from "../../components/Common/Button";
+import { t } from "../../i18n";
 
 export default function CrashScreen({ resetErrorBoundary }) {
-  const { t } = useTranslation();
   return (
     <Notice
       name="crash"

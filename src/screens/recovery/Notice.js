@@ -1,9 +1,9 @@
 import { ScrollView } from "react-native";
 
+import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Icon from "../../components/Common/Icon";
 import ScreenFrame from "../../components/Common/ScreenFrame";
-import Words from "../../components/Common/Words";
 import { layout } from "../../styles/layout";
 
 /** A calm full-screen explanation, with the ways on as its children. */
@@ -13,11 +13,11 @@ export default function Notice({ name, title, headline, paragraphs, children }) 
       <ScrollView contentContainerStyle={[layout.content, layout.stack]}>
         <Banner>
           <Icon name="construct" tone="amber" size={28} />
-          <Words kind="section" role="heading" aria-level={2}>
+          <AppText kind="section" role="heading" aria-level={2}>
             {headline}
-          </Words>
+          </AppText>
           {paragraphs.map((paragraph) => (
-            <Words key={paragraph}>{paragraph}</Words>
+            <AppText key={paragraph}>{paragraph}</AppText>
           ))}
         </Banner>
         {children}

@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
+import Notice from "./Notice";
 import Button from "../../components/Common/Button";
 import ConfirmDialog from "../../components/Common/ConfirmDialog";
 import ErrorText from "../../components/Common/ErrorText";
+import useSaving from "../../features/forms/useSaving";
+import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
-import useSaving from "../shell/useSaving";
-import Notice from "./Notice";
 
 export default function RecoveryScreen({ fault: { kind, readable, hasBackup } }) {
-  const { t } = useTranslation();
   const open = useRepairStore((state) => state.open);
   const recover = useRepairStore((state) => state.recover);
   const saving = useSaving();

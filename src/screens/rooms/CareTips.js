@@ -1,22 +1,20 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../../components/Common/AppText";
 import Icon from "../../components/Common/Icon";
-import Words from "../../components/Common/Words";
+import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
 
 export default function CareTips({ room }) {
-  const { t } = useTranslation();
-
   return (
     <View style={[layout.card, layout.cardPadding, layout.stack, styles.card]}>
       {t(`tips.${room}`, { returnObjects: true }).map((tip) => (
         <View key={tip} style={styles.tip}>
           <Icon name="bulb-outline" tone="amber" size={18} />
-          <Words testID="care-tip" kind="small" style={styles.words}>
+          <AppText testID="care-tip" kind="small" style={styles.words}>
             {tip}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

@@ -1,10 +1,8 @@
-import { useTranslation } from "react-i18next";
-
 import Stat from "../../components/Common/Stat";
+import { t } from "../../i18n";
 import { formatMoney } from "../../rules/money";
 
 export default function RoomFigures({ summary, symbol }) {
-  const { t } = useTranslation();
   const figures = {
     open: summary.openCount,
     complete: summary.completion === null ? t("none") : `${summary.completion}%`,

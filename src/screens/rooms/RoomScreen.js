@@ -1,23 +1,22 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import CareTips from "./CareTips";
+import RoomFigures from "./RoomFigures";
+import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Button from "../../components/Common/Button";
-import RepairList from "../../components/Common/RepairList";
 import SectionTitle from "../../components/Common/SectionTitle";
-import Words from "../../components/Common/Words";
+import RepairList from "../../features/lists/RepairList";
+import useRepairRow from "../../features/lists/useRepairRow";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { t } from "../../i18n";
 import { inHistoryOrder } from "../../rules/history";
 import { inPlanOrder } from "../../rules/plan";
 import { inRoom, summarizeRoom } from "../../rules/rooms";
 import { roomStateTone } from "../../styles/theme";
-import Page from "../shell/Page";
-import useRepairRow from "../shell/useRepairRow";
-import withSavedState from "../shell/withSavedState";
-import CareTips from "./CareTips";
-import RoomFigures from "./RoomFigures";
 
 function RoomScreen({ navigation, route, repairs, symbol, today }) {
-  const { t } = useTranslation();
   const renderRow = useRepairRow({ today, symbol });
   const { room } = route.params;
   const own = inRoom(repairs, room);
@@ -40,9 +39,9 @@ function RoomScreen({ navigation, route, repairs, symbol, today }) {
         )}
         ListHeaderComponent={
           <Banner>
-            <Words kind="title" tone={roomStateTone[summary.state]}>
+            <AppText kind="title" tone={roomStateTone[summary.state]}>
               {t(`roomState.${summary.state}`)}
-            </Words>
+            </AppText>
             <View>
               <RoomFigures summary={summary} symbol={symbol} />
             </View>

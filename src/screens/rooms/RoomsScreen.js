@@ -1,17 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import RoomTile from "./RoomTile";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { t } from "../../i18n";
 import { ROOMS } from "../../rules/repair";
 import { inRoom, summarizeRoom } from "../../rules/rooms";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
-import Page from "../shell/Page";
-import withSavedState from "../shell/withSavedState";
-import RoomTile from "./RoomTile";
 
 function RoomsScreen({ navigation, repairs, symbol, today }) {
-  const { t } = useTranslation();
-
   return (
     <Page name="rooms" title={t("rooms.title")} canAdd>
       <ScrollView contentContainerStyle={[layout.content, layout.contentAboveButton, styles.grid]}>

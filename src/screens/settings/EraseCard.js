@@ -1,21 +1,20 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import AppText from "../../components/Common/AppText";
 import Button from "../../components/Common/Button";
 import ErrorText from "../../components/Common/ErrorText";
-import Words from "../../components/Common/Words";
 import TextField from "../../components/Forms/TextField";
+import useSaving from "../../features/forms/useSaving";
+import { notify } from "../../features/toasts/notify";
+import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
 import { layout } from "../../styles/layout";
-import { notify } from "../shell/notify";
-import useSaving from "../shell/useSaving";
 
 const WORD = "DELETE";
 
 export default function EraseCard({ onErased }) {
-  const { t } = useTranslation();
-  const eraseAll = useRepairStore((state) => state.eraseAll);
+  const deleteAllData = useRepairStore((state) => state.deleteAllData);
   const saving = useSaving();
   const [typed, setTyped] = useState("");
   const [hasTried, setTried] = useState(false);
@@ -24,7 +23,7 @@ export default function EraseCard({ onErased }) {
   function erase() {
     setTried(true);
     if (!isConfirmed) return;
-    saving.run(eraseAll, () => {
+    saving.run(deleteAllData, () => {
       notify({ message: t("toast.erased") });
       onErased();
     });
@@ -32,9 +31,9 @@ export default function EraseCard({ onErased }) {
 
   return (
     <View style={[layout.card, layout.cardPadding, layout.stack]}>
-      <Words kind="small" tone="faded">
+      <AppText kind="small" tone="faded">
         {t("settings.eraseWarning")}
-      </Words>
+      </AppText>
       <TextField
         name="delete-word"
         label={t("settings.eraseWord", { word: WORD })}

@@ -1,17 +1,17 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import Words from "../../components/Common/Words";
+import EraseCard from "./EraseCard";
+import AppText from "../../components/Common/AppText";
 import ChoiceField from "../../components/Forms/ChoiceField";
 import PickerField from "../../components/Forms/PickerField";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { notifyProblem } from "../../features/toasts/notify";
+import { t } from "../../i18n";
 import { CURRENCY_SYMBOLS, WEEK_STARTS } from "../../rules/settings";
 import { useRepairStore } from "../../store/useRepairStore";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
-import { notifyProblem } from "../shell/notify";
-import Page from "../shell/Page";
-import withSavedState from "../shell/withSavedState";
-import EraseCard from "./EraseCard";
 
 async function change(settings) {
   const { problem } = await useRepairStore.getState().changeSettings(settings);
@@ -19,8 +19,6 @@ async function change(settings) {
 }
 
 function SettingsScreen({ navigation, symbol, weekStart }) {
-  const { t } = useTranslation();
-
   return (
     <Page name="settings" title={t("settings.title")} hasInputs>
       <ScrollView
@@ -34,9 +32,9 @@ function SettingsScreen({ navigation, symbol, weekStart }) {
           options={CURRENCY_SYMBOLS.map((value) => ({ value, label: value }))}
           onChange={(currencySymbol) => change({ currencySymbol })}
           hint={
-            <Words kind="small" tone="faded">
+            <AppText kind="small" tone="faded">
               {t("settings.noConversion")}
-            </Words>
+            </AppText>
           }
         />
         <ChoiceField
@@ -48,10 +46,10 @@ function SettingsScreen({ navigation, symbol, weekStart }) {
         />
         <EraseCard onErased={() => navigation.popTo("Home")} />
         <View style={styles.about}>
-          <Words kind="strong">{t("settings.aboutTitle")}</Words>
-          <Words kind="small" tone="faded">
+          <AppText kind="strong">{t("settings.aboutTitle")}</AppText>
+          <AppText kind="small" tone="faded">
             {t("settings.about")}
-          </Words>
+          </AppText>
         </View>
       </ScrollView>
     </Page>

@@ -1,15 +1,15 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import AppText from "../../components/Common/AppText";
+import Icon from "../../components/Common/Icon";
+import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
 import { formatShortDay, toDay } from "../../rules/dates";
 import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
 import { roomIcon, space } from "../../styles/theme";
-import Icon from "../Common/Icon";
-import Tappable from "../Common/Tappable";
-import Words from "../Common/Words";
-import EstimateGap from "./EstimateGap";
+import EstimateGap from "../costs/EstimateGap";
 
 function DoneCard({ repair, today, symbol, onOpen }) {
   return (
@@ -21,17 +21,17 @@ function DoneCard({ repair, today, symbol, onOpen }) {
       <Icon name={roomIcon[repair.room]} tone="done" size={20} />
       <View style={layout.fill}>
         <View style={layout.spread}>
-          <Words kind="strong" style={layout.lead}>
+          <AppText kind="strong" style={layout.lead}>
             {repair.title}
-          </Words>
-          <Words kind="strong" style={styles.end}>
+          </AppText>
+          <AppText kind="strong" style={styles.end}>
             {formatMoney(repair.finalCost, symbol)}
-          </Words>
+          </AppText>
         </View>
         <View style={layout.spread}>
-          <Words kind="small" tone="faded">
+          <AppText kind="small" tone="faded">
             {`${t(`room.${repair.room}`)} · ${formatShortDay(toDay(repair.completedAt), today)}`}
-          </Words>
+          </AppText>
           <EstimateGap repair={repair} symbol={symbol} style={styles.end} />
         </View>
       </View>

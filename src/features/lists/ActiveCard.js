@@ -1,17 +1,17 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import RepairFacts from "../../components/Cards/RepairFacts";
+import AppText from "../../components/Common/AppText";
+import IconButton from "../../components/Common/IconButton";
+import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
 import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
-import IconButton from "../Common/IconButton";
-import Tappable from "../Common/Tappable";
-import Words from "../Common/Words";
-import RepairFacts from "./RepairFacts";
 
 /** An active repair. With `onMarkDone` it has a check button. */
-function RepairCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
+function ActiveCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
   return (
     <View style={[layout.card, styles.card]}>
       <Tappable
@@ -20,18 +20,18 @@ function RepairCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
         onPress={() => onOpen(repair)}
       >
         {showsRoom && (
-          <Words kind="caption" tone="faded" style={styles.room}>
+          <AppText kind="caption" tone="faded" style={styles.room}>
             {t(`room.${repair.room}`)}
-          </Words>
+          </AppText>
         )}
         <View style={layout.spread}>
-          <Words kind="strong" style={layout.lead}>
+          <AppText kind="strong" style={layout.lead}>
             {repair.title}
-          </Words>
+          </AppText>
           {repair.estimatedCost !== null && (
-            <Words kind="small" tone="faded">
+            <AppText kind="small" tone="faded">
               {formatMoney(repair.estimatedCost, symbol)}
-            </Words>
+            </AppText>
           )}
         </View>
         <RepairFacts repair={repair} today={today} />
@@ -50,7 +50,7 @@ function RepairCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
   );
 }
 
-export default memo(RepairCard);
+export default memo(ActiveCard);
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", marginTop: 10 },

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import EstimateGap from "../../components/Cards/EstimateGap";
 import RepairHeadline from "../../components/Cards/RepairHeadline";
+import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Stat from "../../components/Common/Stat";
-import Words from "../../components/Common/Words";
+import EstimateGap from "../../features/costs/EstimateGap";
+import { t } from "../../i18n";
 import { formatDate } from "../../rules/dates";
 import { formatMoney } from "../../rules/money";
 import { isDone, isOverdue } from "../../rules/repair";
@@ -16,7 +16,6 @@ const TIMESTAMPS = ["createdAt", "startedAt", "completedAt"];
 
 /** Every field and timestamp of a repair. */
 export default function RepairRecord({ repair, symbol, today }) {
-  const { t } = useTranslation();
   const money = (amount) => (amount === null ? t("none") : formatMoney(amount, symbol));
   const date = (value, pattern) => (value === null ? t("none") : formatDate(value, pattern));
   const card = [layout.card, layout.cardPadding, styles.card];
@@ -42,10 +41,10 @@ export default function RepairRecord({ repair, symbol, today }) {
       </View>
       {repair.note !== "" && (
         <View style={card}>
-          <Words kind="small" tone="faded">
+          <AppText kind="small" tone="faded">
             {t("form.note")}
-          </Words>
-          <Words selectable>{repair.note}</Words>
+          </AppText>
+          <AppText selectable>{repair.note}</AppText>
         </View>
       )}
       <View style={card}>

@@ -1,7 +1,7 @@
 import { useFormik } from "formik";
 import { useEffect, useRef, useState } from "react";
 
-import useSaving from "../shell/useSaving";
+import useSaving from "./useSaving";
 
 /** A form whose errors appear at the first save, scroll into view and clear as they are mended. */
 export default function useForm({ initialValues, schema, save, onSaved }) {

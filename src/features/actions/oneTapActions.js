@@ -1,7 +1,7 @@
 // The moves that act at once and stay on the screen.
 import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
-import { notify, notifyProblem } from "../shell/notify";
+import { notify, notifyProblem } from "../toasts/notify";
 
 function report({ problem, after, score }, message, { onUndo, onRetry } = {}) {
   // "Out of date" here is a second tap, and the screen already shows the move.
@@ -16,7 +16,7 @@ export async function startWork({ id }) {
 
 async function undoReopen(done) {
   const { id, finalCost, completedAt } = done;
-  const outcome = await useRepairStore.getState().finish(id, { finalCost, completedAt });
+  const outcome = await useRepairStore.getState().markDone(id, { finalCost, completedAt });
   // The toast holds the only copy of the cost, so a failure keeps its Undo.
   report(outcome, t("toast.restored"), { onRetry: () => undoReopen(done) });
 }

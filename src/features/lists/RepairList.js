@@ -1,9 +1,9 @@
 import { useDeferredValue } from "react";
 import { Platform, SectionList } from "react-native";
 
+import RemeasuredCell from "./RemeasuredCell";
 import { firstRows } from "../../rules/sections";
 import { layout } from "../../styles/layout";
-import RemeasuredCell from "./RemeasuredCell";
 
 const SCREENFUL = 8;
 

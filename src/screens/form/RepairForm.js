@@ -1,23 +1,22 @@
 import { memo, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import LeaveGuard from "./LeaveGuard";
+import RepairFields from "./RepairFields";
 import ScreenFrame from "../../components/Common/ScreenFrame";
+import DeleteButton from "../../features/actions/DeleteButton";
+import CompletionFields from "../../features/forms/CompletionFields";
+import FormActions from "../../features/forms/FormActions";
+import useForm from "../../features/forms/useForm";
+import { notify } from "../../features/toasts/notify";
+import { t } from "../../i18n";
 import { newRepairValues, repairSchema, repairValues, toDetails, toEdit } from "../../rules/forms";
 import { isDone } from "../../rules/repair";
 import { useRepairStore } from "../../store/useRepairStore";
 import { layout } from "../../styles/layout";
-import { notify } from "../shell/notify";
-import CompletionFields from "./CompletionFields";
-import DeleteButton from "./DeleteButton";
-import DetailFields from "./DetailFields";
-import FormActions from "./FormActions";
-import LeaveGuard from "./LeaveGuard";
-import useForm from "./useForm";
 
 /** Edits `repair`, or without one adds a repair, in `room` if that is given. */
 function RepairForm({ navigation, repair, room, symbol, weekStart, today }) {
-  const { t } = useTranslation();
   const isSettledRef = useRef(false);
   const context = { symbol, today, weekStart };
 
@@ -58,7 +57,7 @@ function RepairForm({ navigation, repair, room, symbol, weekStart, today }) {
       }
     >
       <ScrollView {...form.scrollProps} contentContainerStyle={[layout.content, styles.fields]}>
-        <DetailFields bind={form.bind} {...context}>
+        <RepairFields bind={form.bind} {...context}>
           {repair && isDone(repair) && (
             <CompletionFields
               cost={form.bind("finalCost")}
@@ -66,7 +65,7 @@ function RepairForm({ navigation, repair, room, symbol, weekStart, today }) {
               {...context}
             />
           )}
-        </DetailFields>
+        </RepairFields>
         {/* Edit lies on top of the repair's Detail, and both go. */}
         {repair && <DeleteButton repair={repair} onDeleted={() => leave(2)} />}
       </ScrollView>

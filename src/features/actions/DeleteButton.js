@@ -1,14 +1,13 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import Button from "../../components/Common/Button";
 import ConfirmDialog from "../../components/Common/ConfirmDialog";
+import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
-import { notify } from "../shell/notify";
-import useSaving from "../shell/useSaving";
+import useSaving from "../forms/useSaving";
+import { notify } from "../toasts/notify";
 
 export default function DeleteButton({ repair, onDeleted }) {
-  const { t } = useTranslation();
   const remove = useRepairStore((state) => state.remove);
   const [isAsking, setAsking] = useState(false);
   const saving = useSaving();

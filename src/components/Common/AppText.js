@@ -3,7 +3,7 @@ import { StyleSheet, Text } from "react-native";
 import { color, type } from "../../styles/theme";
 
 /** All text: `kind` names a type token and `tone` a colour token. */
-export default function Words({ kind = "body", tone = "ink", style, ...props }) {
+export default function AppText({ kind = "body", tone = "ink", style, ...props }) {
   return <Text style={[styles.fit, kinds[kind], tones[tone], style]} {...props} />;
 }
 

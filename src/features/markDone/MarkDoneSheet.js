@@ -1,34 +1,33 @@
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 
+import CostHints from "./CostHints";
+import ScorePreview from "./ScorePreview";
+import AppText from "../../components/Common/AppText";
 import Overlay from "../../components/Common/Overlay";
-import Words from "../../components/Common/Words";
+import { t } from "../../i18n";
 import { completionSchema, completionValues, toCompletion } from "../../rules/forms";
 import { formatMoney } from "../../rules/money";
 import { costToText } from "../../rules/typedCost";
 import { useRepairStore } from "../../store/useRepairStore";
 import { useToday } from "../../store/useToday";
 import { space } from "../../styles/theme";
-import { notify } from "../shell/notify";
-import CompletionFields from "./CompletionFields";
-import CostHints from "./CostHints";
-import FormActions from "./FormActions";
-import ScorePreview from "./ScorePreview";
-import useForm from "./useForm";
+import CompletionFields from "../forms/CompletionFields";
+import FormActions from "../forms/FormActions";
+import useForm from "../forms/useForm";
+import { notify } from "../toasts/notify";
 
 export default function MarkDoneSheet({ repair, onClose, onDone }) {
-  const { t } = useTranslation();
   const today = useToday();
   // Read once: the sheet should not redraw itself when its own save lands.
-  const [{ repairs, settings, finish }] = useState(useRepairStore.getState);
+  const [{ repairs, settings, markDone }] = useState(useRepairStore.getState);
   const symbol = settings.currencySymbol;
   const costInput = useRef(null);
 
   const form = useForm({
     initialValues: completionValues(repair),
     schema: completionSchema(today),
-    save: (values) => finish(repair.id, toCompletion(values, repair, new Date().toISOString())),
+    save: (values) => markDone(repair.id, toCompletion(values, repair, new Date().toISOString())),
     onSaved: ({ after, score }) => {
       const message = t("toast.done", { cost: formatMoney(after.finalCost, symbol) });
       notify({ message, subject: after.title, score });
@@ -49,12 +48,12 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
     >
       <ScrollView {...form.scrollProps} contentContainerStyle={styles.content}>
         <View>
-          <Words kind="small" tone="faded">
+          <AppText kind="small" tone="faded">
             {t(`room.${repair.room}`)}
-          </Words>
-          <Words kind="section" role="heading" aria-level={2}>
+          </AppText>
+          <AppText kind="section" role="heading" aria-level={2}>
             {repair.title}
-          </Words>
+          </AppText>
         </View>
         <CompletionFields
           cost={{

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import FloatingButton from "../../components/Common/FloatingButton";
 import ScreenFrame from "../../components/Common/ScreenFrame";
-import CurrentToast from "./CurrentToast";
+import CurrentToast from "../toasts/CurrentToast";
 
 /** A screen of the stack, with its back button, the toast and, with `canAdd`, the + button. */
 export default function Page({ canAdd, children, ...frame }) {

@@ -1,11 +1,9 @@
-import { useTranslation } from "react-i18next";
-
 import DateField from "../../components/Forms/DateField";
 import TextField from "../../components/Forms/TextField";
+import { t } from "../../i18n";
 
 /** The final cost and the day of completion. */
 export default function CompletionFields({ cost, day, symbol, today, weekStart }) {
-  const { t } = useTranslation();
   return (
     <>
       <TextField

@@ -1,21 +1,20 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
+import RepairRecord from "./RepairRecord";
 import ActionBar from "../../components/Common/ActionBar";
 import Button from "../../components/Common/Button";
 import ButtonRow from "../../components/Common/ButtonRow";
 import EmptyState from "../../components/Common/EmptyState";
+import DeleteButton from "../../features/actions/DeleteButton";
+import { reopenWork, startWork } from "../../features/actions/oneTapActions";
+import useMarkDoneSheet from "../../features/markDone/useMarkDoneSheet";
+import Page from "../../features/page/Page";
+import withSavedState from "../../features/page/withSavedState";
+import { t } from "../../i18n";
 import { isDone } from "../../rules/repair";
 import { layout } from "../../styles/layout";
-import Page from "../shell/Page";
-import withSavedState from "../shell/withSavedState";
-import DeleteButton from "./DeleteButton";
-import RepairRecord from "./RepairRecord";
-import { reopenWork, startWork } from "./statusMoves";
-import useMarkDoneSheet from "./useMarkDoneSheet";
 
 function DetailScreen({ navigation, route, repairs, symbol, today }) {
-  const { t } = useTranslation();
   const [sheet, openSheet] = useMarkDoneSheet(navigation.goBack);
   const repair = repairs.find(({ id }) => id === route.params.id);
   const page = { name: "detail", title: t("detail.title") };

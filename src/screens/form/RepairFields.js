@@ -1,14 +1,12 @@
-import { useTranslation } from "react-i18next";
-
 import ChoiceField from "../../components/Forms/ChoiceField";
 import DateField from "../../components/Forms/DateField";
 import PickerField from "../../components/Forms/PickerField";
 import TextField from "../../components/Forms/TextField";
+import { t } from "../../i18n";
 import { PRIORITIES, ROOMS } from "../../rules/repair";
 
 /** The fields that every repair has. `children` go under the title. */
-export default function DetailFields({ bind, symbol, today, weekStart, children }) {
-  const { t } = useTranslation();
+export default function RepairFields({ bind, symbol, today, weekStart, children }) {
   const rooms = ROOMS.map((value) => ({ value, label: t(`room.${value}`) }));
 
   return (

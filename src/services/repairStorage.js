@@ -1,5 +1,5 @@
-import { DEFAULT_SETTINGS } from "../rules/settings";
 import { decodeDocument, decodeSettings, encodeDocument, encodeSettings } from "./documentFormat";
+import { DEFAULT_SETTINGS } from "../rules/settings";
 
 const DOCUMENT_KEY = "homeRepair.document";
 const SETTINGS_KEY = "homeRepair.settings";
@@ -19,7 +19,7 @@ function bytesOf(text) {
 }
 
 /** Reads and writes the three storage keys. Calls must not overlap; a failed write rejects. */
-export function createRecords(storage) {
+export function createRepairStorage(storage) {
   // The document as last read or written, so that the same text is never decoded twice.
   let known = { text: null, ...NO_DOCUMENT };
 

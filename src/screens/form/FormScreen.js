@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import withSavedState from "../shell/withSavedState";
 import RepairForm from "./RepairForm";
+import withSavedState from "../../features/page/withSavedState";
 
 function FormScreen({ route, repairs, ...context }) {
   const { id, room } = route.params ?? {};

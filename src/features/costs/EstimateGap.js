@@ -1,7 +1,7 @@
+import AppText from "../../components/Common/AppText";
 import { t } from "../../i18n";
 import { overEstimate } from "../../rules/history";
 import { formatMoney } from "../../rules/money";
-import Words from "../Common/Words";
 
 const KEY_BY_SIGN = { 1: "gap.over", 0: "gap.none", "-1": "gap.under" };
 
@@ -11,8 +11,8 @@ export default function EstimateGap({ repair, symbol, style }) {
   if (over === null) return null;
 
   return (
-    <Words kind="small" tone={over < 0 ? "done" : "faded"} style={style}>
+    <AppText kind="small" tone={over < 0 ? "done" : "faded"} style={style}>
       {t(KEY_BY_SIGN[Math.sign(over)], { amount: formatMoney(Math.abs(over), symbol) })}
-    </Words>
+    </AppText>
   );
 }

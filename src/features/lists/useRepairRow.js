@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
 
-import DoneCard from "../../components/Cards/DoneCard";
-import RepairCard from "../../components/Cards/RepairCard";
+import ActiveCard from "./ActiveCard";
+import DoneCard from "./DoneCard";
 import { isDone } from "../../rules/repair";
 
 /** A list's `renderItem`: the card that fits the repair, which opens its Detail. */
@@ -16,7 +16,7 @@ export default function useRepairRow({ today, symbol, showsRoom, onMarkDone }) {
       return isDone(item) ? (
         <DoneCard {...card} />
       ) : (
-        <RepairCard {...card} showsRoom={showsRoom} onMarkDone={onMarkDone} />
+        <ActiveCard {...card} showsRoom={showsRoom} onMarkDone={onMarkDone} />
       );
     },
     [today, symbol, showsRoom, open, onMarkDone],
