@@ -55,3 +55,20 @@ test("iOS has no usage description and stays out of iCloud", () => {
   expect(info).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
   expect(generated("ios/HomeRepairTracker/HomeRepairTracker.entitlements")).not.toContain("<key>");
 });
+
+test("iOS starts the app from a scene, without which iOS 27 stops it at launch", () => {
+  const sceneDelegate = readFileSync(
+    "node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift",
+    "utf8",
+  );
+  const [, className] = sceneDelegate.match(/@objc\((\w+)\)/);
+  expect(generated("ios/HomeRepairTracker/Info.plist")).toMatch(
+    new RegExp(`UISceneDelegateClassName</key>\\s*<string>${className}<`),
+  );
+
+  // The scene delegate aborts unless it gets a factory this way, and then starts React Native itself.
+  const appDelegate = generated("ios/HomeRepairTracker/AppDelegate.swift");
+  expect(appDelegate).toContain("AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+  expect(appDelegate).toContain("reactNativeFactory = factory");
+  expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
+});
