@@ -7,11 +7,20 @@ import { join, resolve } from "node:path";
 
 const project = mkdtempSync(join(tmpdir(), "home-repair-"));
 const generated = (file) => readFileSync(join(project, file), "utf8");
-const manifest = () => generated("android/app/src/main/AndroidManifest.xml");
+const manifest = (variant = "main") => generated(`android/app/src/${variant}/AndroidManifest.xml`);
 
-const permissionsIn = (xml) => xml.match(/<uses-permission[^>]*>/g) ?? [];
 const nameOf = (permission) => permission.match(/android:name="(.+?)"/)[1];
-const isRemoved = (permission) => permission.includes('tools:node="remove"');
+const isRemoval = (permission) => permission.includes('tools:node="remove"');
+
+/** What Gradle's merge leaves of manifests in rising rank: a removal reaches only those below it. */
+function mergedPermissions(...manifests) {
+  const kept = new Set();
+  for (const permission of manifests.flatMap((xml) => xml.match(/<uses-permission[^>]*>/g) ?? [])) {
+    if (isRemoval(permission)) kept.delete(nameOf(permission));
+    else kept.add(nameOf(permission));
+  }
+  return [...kept];
+}
 
 beforeAll(() => {
   for (const part of ["app.json", "package.json", "plugins", "src/assets"]) {
@@ -26,15 +35,17 @@ beforeAll(() => {
 
 afterAll(() => rmSync(project, { recursive: true }));
 
-test("Android is left with no permission, from the app or from any library", () => {
+test("an Android release has no permission, from the template or from any library", () => {
   const libraries = readdirSync("node_modules", { recursive: true })
     .filter((file) => /\/src\/(?!debug|test|androidTest)\w+\/AndroidManifest\.xml$/.test(file))
     .map((file) => readFileSync(join("node_modules", file), "utf8"));
-  const asked = [manifest(), ...libraries].flatMap(permissionsIn).map(nameOf);
-  const removed = permissionsIn(manifest()).filter(isRemoved).map(nameOf);
 
-  expect(libraries.length).toBeGreaterThan(5);
-  expect(asked.filter((name) => !removed.includes(name))).toEqual([]);
+  expect(mergedPermissions(...libraries)).toContain("android.permission.INTERNET");
+  expect(mergedPermissions(...libraries, manifest(), manifest("release"))).toEqual([]);
+});
+
+test.each(["debug", "debugOptimized"])("Android's %s build can reach Metro", (variant) => {
+  expect(mergedPermissions(manifest(), manifest(variant))).toContain("android.permission.INTERNET");
 });
 
 test("Android neither backs the data up nor hands it to a new phone", () => {
