@@ -60,6 +60,10 @@ test("Android neither backs the data up nor hands it to a new phone", () => {
   }
 });
 
+test("Android stays left to right in every language", () => {
+  expect(manifest()).toContain('android:supportsRtl="false"');
+});
+
 test("iOS has no usage description and stays out of iCloud", () => {
   const info = generated("ios/HomeRepairTracker/Info.plist");
   expect(info).not.toContain("UsageDescription");
