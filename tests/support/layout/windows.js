@@ -1,0 +1,10 @@
+import { Dimensions } from "react-native";
+
+export const USUAL_PHONE = { width: 390, height: 844, fontScale: 1 };
+export const SMALL_PHONE_LARGE_TEXT = { width: 320, height: 568, fontScale: 2 };
+
+/** Call it before rendering. It holds for the rest of the test file, for the app and for `layOut`. */
+export function setWindow(phone) {
+  const metrics = { scale: 2, ...phone };
+  Dimensions.set({ window: metrics, screen: metrics });
+}
