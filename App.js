@@ -8,6 +8,8 @@ import { ErrorBoundary } from "react-error-boundary";
 import { StyleSheet, View } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { MarkDoneProvider } from "./src/features/markDone/useMarkDone";
+import { ScreenStateProvider } from "./src/features/page/screenState";
 import HomeScreen from "./src/screens/board/HomeScreen";
 import DetailScreen from "./src/screens/detail/DetailScreen";
 import FormScreen from "./src/screens/form/FormScreen";
@@ -18,19 +20,29 @@ import RecoveryScreen from "./src/screens/recovery/RecoveryScreen";
 import RoomScreen from "./src/screens/rooms/RoomScreen";
 import RoomsScreen from "./src/screens/rooms/RoomsScreen";
 import SettingsScreen from "./src/screens/settings/SettingsScreen";
+import { followClock } from "./src/store/useClock";
 import { useRepairStore } from "./src/store/useRepairStore";
-import { followClock } from "./src/store/useToday";
+import { watchForNewZone } from "./src/store/zoneReload";
 import { fonts } from "./src/styles/fonts";
 import { color, size } from "./src/styles/theme";
 
 const Stack = createNativeStackNavigator();
 const NIGHT = { ...DarkTheme, colors: { ...DarkTheme.colors, background: color.page } };
 
+const screenLayout = ({ children }) => (
+  <ScreenStateProvider>
+    <MarkDoneProvider>{children}</MarkDoneProvider>
+  </ScreenStateProvider>
+);
+
 // Metro runs a module at its first use, which `getComponent` puts off until the screen opens.
 function Screens() {
   return (
     <NavigationContainer theme={NIGHT} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, animation: "slide_from_right" }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Form" getComponent={() => FormScreen} />
         <Stack.Screen name="Detail" getComponent={() => DetailScreen} />
@@ -52,8 +64,9 @@ function Launch() {
 
   useEffect(() => {
     useRepairStore.getState().open();
-    return followClock();
   }, []);
+  useEffect(() => followClock(), []);
+  useEffect(() => watchForNewZone(), []);
 
   useEffect(() => {
     if (isReady) hideSplash();

@@ -19,12 +19,24 @@ test.describe("320 × 568 with doubled text and the longest values", () => {
   }
 });
 
+test.describe("320 × 568", () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  test("Home shows a whole card, and its empty state its button", async ({ app }) => {
+    await launch(app, ...LIVED_IN_HOME);
+    await expect(app.find("repair-tap")).toBeInViewport({ ratio: 1 });
+    await launch(app);
+    await expect(app.find("add-first")).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test.describe("360 × 640 with the keyboard open", () => {
   test.use({ viewport: { width: 360, height: 640 } });
 
   for (const [taps, field, button] of [
     [["add-repair"], "title", "save"],
     [["add-repair"], "note", "save"],
+    [["done-tap", "add-note"], "note", "done-confirm"],
     [["done-tap"], "final-cost", "done-confirm"],
   ]) {
     test(`${field} and ${button} are both in view`, async ({ app, page }) => {

@@ -6,23 +6,25 @@ import { drive } from "../e2e/support/driver.mjs";
 import { EXTREME_HOME, LIVED_IN_HOME } from "../tests/support/homes.mjs";
 import { scenesOf } from "../tests/support/scenes.mjs";
 
-const README_SCENES = ["home", "plan", "sheet", "history", "rooms"];
+const README_SCENES = ["home", "plan", "form-suggestions", "sheet", "history"];
 const SETS = {
   phone: { viewport: PHONE, repairs: LIVED_IN_HOME },
   small: { viewport: SMALL_PHONE, repairs: LIVED_IN_HOME },
   "large-text": { viewport: SMALL_PHONE, repairs: EXTREME_HOME, hasLargeText: true },
+  keyboard: { viewport: SMALL_PHONE, repairs: LIVED_IN_HOME, keyboardHeight: 260 },
 };
 const SWEEP_MS = 1200;
 
 const server = await serve("dist");
 const browser = await chromium.launch(launchOptions);
 
-async function picture([set, { viewport, repairs, hasLargeText }]) {
+async function picture([set, { viewport, repairs, hasLargeText, keyboardHeight }]) {
   const pictures = {};
   for (const [scene, show] of scenesOf(repairs)) {
     const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5, locale: "en-US" });
     const app = drive(page, server.url);
     await show(app);
+    if (keyboardHeight) await app.openKeyboard(keyboardHeight);
     await page.waitForTimeout(SWEEP_MS);
     if (hasLargeText) await app.doubleText();
     pictures[scene] = await page.screenshot({ path: `build/screenshots/${set}/${scene}.png` });

@@ -22,6 +22,8 @@ export const test = base.extend({
       pickDay: app.type,
       relaunch: () => page.reload(),
       sees: (id, text) => expect(app.find(id)).toContainText(text),
+      counts: (id, count) => expect(app.find(id)).toHaveCount(count),
+      hasFocus: (field) => expect(app.find(`field-${field}`)).toBeFocused(),
       lacks: (id) => expect(app.find(id)).toHaveCount(0),
       holds: (field, text) => expect(app.find(`field-${field}`)).toHaveValue(text),
       hears: (label) => expect(page.getByLabel(label, { exact: true })).toBeVisible(),

@@ -11,6 +11,8 @@ export function findLayoutFaults() {
   ];
   const scrolls = (element) => getComputedStyle(element).overflowY === "auto";
 
+  const scrollsSideways = (element) => getComputedStyle(element).overflowX === "auto";
+
   const linesOf = (node) => {
     const range = document.createRange();
     // Spaces hang past the end of a wrapped line, so each word is measured alone.
@@ -21,11 +23,10 @@ export function findLayoutFaults() {
     });
   };
 
-  // The + button floats over the list, and a toast shortens its subject, by design.
+  // The + button floats over the list, and a few one-line previews end in an ellipsis, by design.
   const isExempt = (element) =>
     element.closest("option, [data-testid=add-repair]") ||
-    (element.closest("[data-testid=toast]") &&
-      getComputedStyle(element).textOverflow === "ellipsis");
+    getComputedStyle(element).textOverflow === "ellipsis";
 
   const words = [...top.querySelectorAll("*")]
     .filter((element) => !isExempt(element))
@@ -41,7 +42,9 @@ export function findLayoutFaults() {
   const spills = ({ box, ancestors, scroller }) =>
     ancestors.some((ancestor, depth) => {
       const frame = ancestor.getBoundingClientRect();
-      const isWide = box.left < frame.left - SLACK || box.right > frame.right + SLACK;
+      const isWide =
+        (box.left < frame.left - SLACK || box.right > frame.right + SLACK) &&
+        !ancestors.slice(0, depth + 1).some(scrollsSideways);
       const isTall = box.top < frame.top - SLACK || box.bottom > frame.bottom + SLACK;
       return frame.width > 0 && (isWide || (isTall && (scroller < 0 || depth < scroller)));
     });

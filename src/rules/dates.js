@@ -24,7 +24,11 @@ const isDateLike = (pattern) => (value) =>
   typeof value === "string" && pattern.test(value) && fitsItsMonth(value);
 
 export const isDay = isDateLike(DAY_PATTERN);
-export const isMoment = isDateLike(MOMENT_PATTERN);
+const isWellFormedMoment = isDateLike(MOMENT_PATTERN);
+
+/** Clear of the calendar's ends, so that its local day has a four-digit year in every zone. */
+export const isMoment = (value) =>
+  isWellFormedMoment(value) && value >= "0001-01-03" && value < "9999-12-30";
 
 /** The local day of a Date, a time in milliseconds or a moment. */
 export const toDay = (when) => lightFormat(new Date(when), "yyyy-MM-dd");
@@ -34,9 +38,9 @@ export const toDate = (dayOrMoment) => parseISO(dayOrMoment);
 
 export const formatDate = (dayOrMoment, pattern) => format(toDate(dayOrMoment), pattern);
 
-/** "Mar 8", with the year where it is not this one. */
-export const formatShortDay = (day, today) =>
-  formatDate(day, day.slice(0, 4) === today.slice(0, 4) ? "MMM d" : "MMM d, yyyy");
+export const noonOf = (day) => setHours(toDate(day), 12);
+
+export const yearOf = (day) => day.slice(0, 4);
 
 export const firstWeekday = (weekStart) => (weekStart === "sunday" ? 0 : 1);
 
@@ -45,8 +49,27 @@ export function daysOfWeek(today, weekStart) {
   return Array.from({ length: 7 }, (_, offset) => toDay(addDays(first, offset)));
 }
 
-/** When a job counts as completed on `day`: the moment it has, the present, or that day's noon. */
-export function completionMoment(day, now, current = null) {
-  if (current !== null && toDay(current) === day) return current;
-  return day === toDay(now) ? now : setHours(toDate(day), 12).toISOString();
+const SATURDAY = 6;
+
+/** The due dates that take one tap. On a Saturday the weekend is today. */
+export function quickDueDays(today) {
+  const date = toDate(today);
+  return {
+    today,
+    weekend: toDay(addDays(date, SATURDAY - date.getDay())),
+    week: toDay(addDays(date, 7)),
+  };
+}
+
+/** When a job counts as completed on `day`: the present, or an earlier day's noon. */
+export const completionMoment = (day, now) =>
+  day === toDay(now) ? now : noonOf(day).toISOString();
+
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** Whether only the day is known. Noon in the zone where it was entered is a round time here. */
+export function isBackdated({ completedAt, updatedAt }) {
+  const time = Date.parse(completedAt);
+  const isNoonHere = time === noonOf(toDay(time)).getTime();
+  return isNoonHere || (time % QUARTER_HOUR_MS === 0 && time < Date.parse(updatedAt));
 }

@@ -2,14 +2,14 @@ import { lightFormat } from "date-fns/lightFormat";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { subMonths } from "date-fns/subMonths";
 
-import { toDate } from "./dates";
-import { averageOf, differenceOf, totalOf } from "./money";
-import { isDone } from "./repair";
-import { withoutCaseOrSpacing } from "./text";
+import { toDate, yearOf } from "./dates";
+import { averageOf, differenceOf, estimateFor, spentOn, toCents } from "./money";
+import { isDone, ROOMS } from "./repair";
+import { sectionsOf } from "./sections";
 
 const toMonth = (date) => lightFormat(date, "yyyy-MM");
 
-export const spentOn = (done) => totalOf(done, "finalCost");
+export const ALL_TIME = "all";
 
 /** The done repairs, newest first. Of two with one moment, the later entered comes first. */
 export function inHistoryOrder(repairs) {
@@ -44,16 +44,47 @@ function mostActiveRoom(history) {
   return [...counts.keys()].find((room) => counts.get(room) === most) ?? null;
 }
 
-export function summarizeHistory(history) {
-  const total = spentOn(history);
-  return { total, average: averageOf(total, history.length), room: mostActiveRoom(history) };
+/** The local years that have a done repair, the latest first. */
+export const yearsOf = (months) => [...new Set(months.map(({ key }) => yearOf(key)))];
+
+/** The months of a period, which is a year or `ALL_TIME`. */
+export const monthsIn = (months, period) =>
+  period === ALL_TIME ? months : months.filter(({ key }) => yearOf(key) === period);
+
+export const repairsIn = (months) => months.flatMap(({ data }) => data);
+
+/** Final costs against estimates, for the jobs with an estimate above 0; null with none. */
+function againstEstimate(history) {
+  const jobs = history.filter((repair) => repair.estimatedCost > 0);
+  if (jobs.length === 0) return null;
+
+  const estimate = toCents(estimateFor(jobs));
+  const over = toCents(spentOn(jobs)) - estimate;
+  const percent = Math.round((100 * Math.abs(over)) / estimate);
+  return { count: jobs.length, percent, sign: Math.sign(over) };
 }
 
-/** Spending in this month and the eleven before it, oldest first. */
-export function lastTwelveMonths(months, today) {
-  const thisMonth = startOfMonth(toDate(today));
+export function summarizeHistory(history) {
+  const total = spentOn(history);
+  return {
+    total,
+    average: averageOf(total, history.length),
+    room: mostActiveRoom(history),
+    estimates: againstEstimate(history),
+  };
+}
+
+/** What each room with a done repair cost, the largest first. */
+export const spendingByRoom = (history) =>
+  sectionsOf(history, ROOMS, (repair) => repair.room)
+    .map(({ key, data }) => ({ room: key, spent: spentOn(data) }))
+    .sort((a, b) => b.spent - a.spent);
+
+/** Twelve months of spending, oldest first: a year's own, or for all time those up to today. */
+export function spendingByMonth(months, period, today) {
+  const last = startOfMonth(toDate(period === ALL_TIME ? today : `${period}-12`));
   return Array.from({ length: 12 }, (_, index) => {
-    const month = toMonth(subMonths(thisMonth, 11 - index));
+    const month = toMonth(subMonths(last, 11 - index));
     return { month, spent: months.find(({ key }) => key === month)?.spent ?? 0 };
   });
 }
@@ -61,12 +92,3 @@ export function lastTwelveMonths(months, today) {
 /** How far a done repair came over (positive) or under its estimate; null with no estimate. */
 export const overEstimate = ({ finalCost, estimatedCost }) =>
   estimatedCost === null ? null : differenceOf(finalCost, estimatedCost);
-
-/** The latest done repair with the same title in the same room, if any. */
-export function lastTimeDone(repairs, { title, room }) {
-  const wanted = withoutCaseOrSpacing(title);
-  const alike = repairs.filter(
-    (other) => other.room === room && withoutCaseOrSpacing(other.title) === wanted,
-  );
-  return inHistoryOrder(alike)[0];
-}

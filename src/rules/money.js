@@ -1,11 +1,14 @@
 export const toCents = (amount) => Math.round(amount * 100);
 
 /** The sum of one cost field, added in whole cents. A missing cost counts as 0. */
-export function totalOf(repairs, field) {
+function totalOf(repairs, field) {
   let cents = 0;
   for (const repair of repairs) cents += toCents(repair[field] ?? 0);
   return cents / 100;
 }
+
+export const spentOn = (repairs) => totalOf(repairs, "finalCost");
+export const estimateFor = (repairs) => totalOf(repairs, "estimatedCost");
 
 export const averageOf = (total, count) =>
   count === 0 ? null : Math.round(toCents(total) / count) / 100;
@@ -24,4 +27,10 @@ export function formatAmount(amount, locale) {
   return formatters.get(locale).format(amount);
 }
 
-export const formatMoney = (amount, symbol, locale) => symbol + formatAmount(amount, locale);
+const NO_BREAK_SPACE = "\u00a0";
+
+export function formatMoney(amount, symbol, locale) {
+  const number = formatAmount(amount, locale);
+  if (["kr", "zł"].includes(symbol)) return number + NO_BREAK_SPACE + symbol;
+  return symbol + (["CHF", "R$"].includes(symbol) ? NO_BREAK_SPACE : "") + number;
+}

@@ -1,37 +1,69 @@
 import { addDays } from "date-fns/addDays";
 
 import { toDate, toDay } from "./dates";
+import { estimateFor } from "./money";
 import { isActive, isDone, isOverdue, PRIORITIES } from "./repair";
 import { sectionsOf } from "./sections";
 
 const AFTER_EVERY_DAY = "~";
-const compareText = (a, b) => (a < b ? -1 : Number(a > b));
 
-// The plan's first three rules as one number: overdue, then priority, then in progress.
-const urgencyOf = (repair, today) =>
-  100 * isOverdue(repair, today) +
-  10 * PRIORITIES.indexOf(repair.priority) +
-  (repair.status === "in_progress");
+// The plan's rules, in their order, and the id for a full tie. The lower rank goes first.
+const PLAN_RULES = ["overdue", "priority", "started", "dueSooner", "older", "tie"];
+const ranksOf = (repair, today) => [
+  isOverdue(repair, today) ? 0 : 1,
+  -PRIORITIES.indexOf(repair.priority),
+  repair.status === "in_progress" ? 0 : 1,
+  repair.dueDate ?? AFTER_EVERY_DAY,
+  Date.parse(repair.createdAt),
+  repair.id,
+];
+
+function decidingRule(ranks, others) {
+  let rule = 0;
+  while (rule < ranks.length - 1 && ranks[rule] === others[rule]) rule += 1;
+  return rule;
+}
 
 /** The active repairs, the best next step first. */
 export function inPlanOrder(repairs, today) {
   return repairs
     .filter(isActive)
-    .map((repair) => ({
-      repair,
-      urgency: urgencyOf(repair, today),
-      due: repair.dueDate ?? AFTER_EVERY_DAY,
-      created: Date.parse(repair.createdAt),
-    }))
-    .sort(
-      (a, b) =>
-        b.urgency - a.urgency ||
-        compareText(a.due, b.due) ||
-        a.created - b.created ||
-        compareText(a.repair.id, b.repair.id),
-    )
+    .map((repair) => ({ repair, ranks: ranksOf(repair, today) }))
+    .sort((a, b) => {
+      const rule = decidingRule(a.ranks, b.ranks);
+      return a.ranks[rule] < b.ranks[rule] ? -1 : 1;
+    })
     .map(({ repair }) => repair);
 }
+
+export const bestNextStep = (plan) => plan[0];
+
+function reasonAhead(repair, next, today) {
+  if (!next) return "last";
+  return PLAN_RULES[decidingRule(ranksOf(repair, today), ranksOf(next, today))];
+}
+
+/**
+ * The repair with `chosenId`, or else the best next step: its place, the first rule that puts it
+ * ahead of the one after it, and the repair that Not now shows. Null with nothing to fix.
+ */
+export function stepInPlan(plan, chosenId, today) {
+  const repair = plan.find(({ id }) => id === chosenId) ?? bestNextStep(plan);
+  if (!repair) return null;
+
+  const place = plan.indexOf(repair) + 1;
+  return {
+    repair,
+    place,
+    reason: plan.length === 1 ? "only" : reasonAhead(repair, plan[place], today),
+    following: plan[place % plan.length],
+  };
+}
+
+export const estimateSummary = (repairs) => ({
+  total: estimateFor(repairs),
+  unestimated: repairs.filter((repair) => repair.estimatedCost === null).length,
+});
 
 function timelineKeyOf(repair, today, week) {
   if (repair.dueDate === null) return "none";

@@ -1,4 +1,4 @@
-import { totalOf } from "./money";
+import { estimateFor, spentOn } from "./money";
 import { isActive, isDone, isOverdue } from "./repair";
 
 export const inRoom = (repairs, room) => repairs.filter((repair) => repair.room === room);
@@ -9,6 +9,13 @@ function stateOf(active, today) {
   return active.some(isPressing) ? "attention" : "in_progress";
 }
 
+// Rounding alone would show 100% with a job still open, or 0% with one done.
+function completionOf(done, active) {
+  if (active === 0) return done === 0 ? null : 100;
+  if (done === 0) return 0;
+  return Math.min(99, Math.max(1, Math.round((100 * done) / (done + active))));
+}
+
 /** The figures for one room's repairs. Completion is a whole percentage, or null with none. */
 export function summarizeRoom(repairs, today) {
   const active = repairs.filter(isActive);
@@ -16,8 +23,8 @@ export function summarizeRoom(repairs, today) {
   return {
     state: stateOf(active, today),
     openCount: active.length,
-    completion: repairs.length === 0 ? null : Math.round((100 * done.length) / repairs.length),
-    estimated: totalOf(active, "estimatedCost"),
-    spent: totalOf(done, "finalCost"),
+    completion: completionOf(done.length, active.length),
+    estimated: estimateFor(active),
+    spent: spentOn(done),
   };
 }

@@ -13,20 +13,20 @@ export function scoreOf({ open, in_progress: inProgress, done }, decimals = 0) {
   return Math.round((100 * scale * (done + 0.5 * inProgress)) / total) / scale;
 }
 
-const MAX_DECIMALS = 4;
+const DECIMALS = [0, 1, 2, 3, 4, 5, 6];
 
-/** The score before and after one repair changes status, with the fewest decimals that differ. */
+/**
+ * The score before and after one repair changes status, with the fewest decimals that differ. A
+ * new repair comes from no status, and the very first one from no score.
+ */
 export function scoreChange(counts, fromStatus, toStatus) {
-  const moved = { ...counts };
-  moved[fromStatus] -= 1;
-  moved[toStatus] += 1;
+  const moved = { ...counts, [toStatus]: counts[toStatus] + 1 };
+  if (fromStatus) moved[fromStatus] -= 1;
 
-  let decimals = 0;
-  while (decimals < MAX_DECIMALS && scoreOf(counts, decimals) === scoreOf(moved, decimals)) {
-    decimals += 1;
-  }
+  const differs = (places) => scoreOf(counts, places) !== scoreOf(moved, places);
+  const decimals = DECIMALS.find(differs) ?? 0;
   return {
-    from: scoreOf(counts, decimals).toFixed(decimals),
+    from: scoreOf(counts, decimals)?.toFixed(decimals) ?? null,
     to: scoreOf(moved, decimals).toFixed(decimals),
   };
 }

@@ -14,3 +14,17 @@ export function firstRows(sections, count) {
     return data.length > 0 ? { ...section, data } : [];
   });
 }
+
+/** How many repairs come before the one with `id`; -1 where it is in no section. */
+export const rowOf = (sections, id) =>
+  sections.flatMap(({ data }) => data).findIndex((repair) => repair.id === id);
+
+/** The sections with one repair taken out of its own, into a first section called `key`. */
+export function withRowOnTop(sections, id, key) {
+  const repair = sections.flatMap(({ data }) => data).find((other) => other.id === id);
+  const others = sections.map((section) => ({
+    ...section,
+    data: section.data.filter((other) => other !== repair),
+  }));
+  return [{ key, data: [repair] }, ...others.filter(({ data }) => data.length > 0)];
+}

@@ -10,6 +10,10 @@ const SYMBOL_AFTER = new RegExp(` ?(?:${SYMBOL})$`, "iu");
 const PLAIN_MARKS = { "．": ".", "。": ".", "，": ",", "،": ",", "’": "'", "‘": "'", ʼ: "'" };
 const ARABIC_DECIMAL = "٫";
 
+const MAX_TYPED_LENGTH = 500;
+// Two amounts, perhaps with symbols, around a dash or a word: "40-60", "$80 to $120", "80 à 120".
+const RANGE = /\d\D{0,4}(?:[-−–—~～〜…]|\.\.|to|or| (?:[a-zа-я]{2,5}|[aà]) )\D{0,5}\d/i;
+
 const UNGROUPED = /^\d*$/;
 const GROUPED_BY_THOUSANDS = /^[1-9]\d{0,2}(\D)\d{3}(?:\1\d{3})*$/;
 const GROUPED_BY_LAKHS = /^[1-9]\d?(\D)(?:\d{2}\1)+\d{3}$/;
@@ -58,12 +62,15 @@ function readParts(whole, fraction) {
  * `{ problem, values }`, which name the cause. With no locale it uses the device's.
  */
 export function readCost(typed, locale) {
+  if (typed.length > MAX_TYPED_LENGTH) {
+    return { problem: "tooLong", values: { length: typed.length, max: MAX_TYPED_LENGTH } };
+  }
   const text = toPlainText(typed);
   if (text === "") return { amount: null };
 
   const number = withoutSymbol(text);
   if (/^[-−–]\D*\d/.test(number)) return { problem: "costNegative" };
-  if (/\d ?[-−–~] ?\D?\d/.test(number)) return { problem: "costRange" };
+  if (RANGE.test(number)) return { problem: "costRange" };
   if (!/\d/.test(number) || /[^\d.,' ٫٬]/.test(number)) return { problem: "costNotANumber" };
 
   const [, thousands, loneMark, units] = number.match(/^([1-9]\d{0,2})([.,])(\d{3})$/) ?? [];

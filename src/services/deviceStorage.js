@@ -1,11 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { otherTabs } from "./otherTabs";
+import { createTaskQueue } from "./taskQueue";
 
-/** All that the app asks of storage. Tests put an in-memory map behind the same three calls. */
-export const deviceStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
-  setItem: (key, text) => AsyncStorage.setItem(key, text),
-  removeItem: (key) => AsyncStorage.removeItem(key),
-  otherTabs,
-};
+/**
+ * All that the app asks of storage. Nothing else writes to a phone's, so its queue never reads it
+ * again. That matters on iOS, where a read after a failed write returns what was never saved.
+ */
+export const deviceStorage = { items: AsyncStorage, createQueue: createTaskQueue };

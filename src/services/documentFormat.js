@@ -1,13 +1,15 @@
 // The stored text, format version 1: see docs/data.md.
+import { flatObjectsIn, remainsIn } from "./salvage";
 import { isDay, isMoment } from "../rules/dates";
-import { isDone, MAX_COST, PRIORITIES, ROOMS, STATUSES } from "../rules/repair";
+import { createRepair, isDone, MAX_COST, PRIORITIES, ROOMS, STATUSES } from "../rules/repair";
 import { CURRENCY_SYMBOLS, WEEK_STARTS } from "../rules/settings";
 
 const SCHEMA_VERSION = 1;
 // iOS deletes a value's file before it saves a replacement of 1,024 characters or fewer.
 const MIN_DOCUMENT_LENGTH = 1025;
-// A whole repair in text that does not parse: strings and anything but braces, in braces.
-const REPAIR_IN_TEXT = /\{"id":(?:"(?:[^"\\]|\\.)*"|[^"{}])*\}/g;
+const REPAIR_KEYS = Object.keys(createRepair("", {}, ""));
+// No repair is shorter, and nothing else between two repairs is as long.
+const MIN_REPAIR_LENGTH = 200;
 
 function parseOrNull(text) {
   try {
@@ -39,11 +41,10 @@ const isRepair = (repair) =>
     ? isCost(repair.finalCost) && isMoment(repair.completedAt)
     : repair.finalCost === null && repair.completedAt === null);
 
-function readableAmong(candidates) {
+/** Gives a test that passes each valid repair whose id it has not met. */
+function readableOnce() {
   const ids = new Set();
-  return candidates.filter(
-    (repair) => isRepair(repair) && !ids.has(repair.id) && ids.add(repair.id),
-  );
+  return (repair) => isRepair(repair) && !ids.has(repair.id) && ids.add(repair.id);
 }
 
 function validSettingsOrNull(stored) {
@@ -64,16 +65,44 @@ export const encodeDocument = (repairs, settings) =>
     settings: withVersion(settings),
   }).padEnd(MIN_DOCUMENT_LENGTH);
 
-/** Gives the readable repairs, the settings or null, and `damage`: null, "damaged" or "newer". */
+const lostIn = (gap) =>
+  remainsIn(gap, REPAIR_KEYS) || Number(gap.trim().length >= MIN_REPAIR_LENGTH);
+
+/** Damage can wipe a repair out with no trace, so the count of those lost is a lower bound. */
+function salvageDocument(text) {
+  const isReadable = readableOnce();
+  const repairs = [];
+  let settings = null;
+  let lost = 0;
+  let gapStart = 0;
+
+  for (const { start, end } of flatObjectsIn(text)) {
+    const found = parseOrNull(text.slice(start, end));
+    settings = validSettingsOrNull(found) ?? settings;
+    if (!isReadable(found)) continue;
+    repairs.push(found);
+    lost += lostIn(text.slice(gapStart, start));
+    gapStart = end;
+  }
+  lost += lostIn(text.slice(gapStart));
+  return { repairs, settings, damage: { kind: "damaged", lost, isLostExact: false } };
+}
+
+/** Gives the readable repairs, the settings or null, and the `damage` or null. */
 export function decodeDocument(text) {
   const stored = parseOrNull(text);
   const settings = validSettingsOrNull(stored?.settings);
-  if (stored?.schemaVersion > SCHEMA_VERSION) return { repairs: [], settings, damage: "newer" };
+  if (stored?.schemaVersion > SCHEMA_VERSION) {
+    return { repairs: [], settings, damage: { kind: "newer" } };
+  }
+  if (!Array.isArray(stored?.repairs)) return salvageDocument(text);
 
-  const hasList = Array.isArray(stored?.repairs);
-  const found = hasList ? stored.repairs : (text.match(REPAIR_IN_TEXT) ?? []).map(parseOrNull);
-  const repairs = readableAmong(found);
-  const isWhole =
-    hasList && stored.schemaVersion === SCHEMA_VERSION && repairs.length === found.length;
-  return { repairs, settings, damage: isWhole ? null : "damaged" };
+  const repairs = stored.repairs.filter(readableOnce());
+  const lost = stored.repairs.length - repairs.length;
+  const isWhole = stored.schemaVersion === SCHEMA_VERSION && lost === 0;
+  return {
+    repairs,
+    settings,
+    damage: isWhole ? null : { kind: "damaged", lost, isLostExact: true },
+  };
 }

@@ -5,12 +5,15 @@ const DOCUMENT_KEY = "homeRepair.document";
 const SETTINGS_KEY = "homeRepair.settings";
 const BACKUP_KEY = "homeRepair.backup";
 
-// Android saves a value over about 2 MiB and then cannot read it. The gap is for status moves.
-export const MAX_DOCUMENT_BYTES = 1_700_000;
+// Android saves a value over about 2 MiB and then cannot read it. New text stops well short of
+// that, which leaves room for status moves and corrections.
+const MAX_BYTES_WITH_NEW_TEXT = 1_700_000;
+const MAX_BYTES = 2_050_000;
 
 export class StorageFullError extends Error {}
 
-const NO_DOCUMENT = { repairs: [], settings: null, damage: null };
+const NO_DOCUMENT = { text: null, repairs: [], settings: null, damage: null };
+const UNREADABLE = { ...NO_DOCUMENT, damage: { kind: "unreadable" } };
 
 // Most of a document is ASCII, a byte each, and only the rest is worth encoding.
 function bytesOf(text) {
@@ -19,64 +22,61 @@ function bytesOf(text) {
 }
 
 /** Reads and writes the three storage keys. Calls must not overlap; a failed write rejects. */
-export function createRepairStorage(storage) {
+export function createRepairStorage(items) {
   // The document as last read or written, so that the same text is never decoded twice.
-  let known = { text: null, ...NO_DOCUMENT };
+  let known = NO_DOCUMENT;
 
-  async function writeDocument(text, repairs, settings) {
-    await storage.setItem(DOCUMENT_KEY, text);
-    known = { text, repairs, settings, damage: null };
+  async function readDocument() {
+    const text = await items.getItem(DOCUMENT_KEY).catch(() => undefined);
+    if (text === undefined) return UNREADABLE;
+    if (text !== known.text)
+      known = text === null ? NO_DOCUMENT : { text, ...decodeDocument(text) };
+    return known;
   }
 
-  const saveRepairs = (repairs, settings) =>
-    writeDocument(encodeDocument(repairs, settings), repairs, settings);
-
-  async function describeFault({ text, repairs, damage }) {
-    const hasBackup = await storage.setItem(BACKUP_KEY, text).then(
-      () => true,
-      () => false,
+  /** Gives "kept", "failed", or "needless" for a blank, which must not replace an earlier backup. */
+  async function backUp(text) {
+    if (text === null) return "failed";
+    if (!/[^\s\0]/.test(text)) return "needless";
+    return items.setItem(BACKUP_KEY, text).then(
+      () => "kept",
+      () => "failed",
     );
-    return { kind: damage, readable: repairs, hasBackup };
   }
 
   return {
-    /** Rejects where the document cannot be read. A bad one is copied to the backup key. */
+    /** A document that cannot be opened is copied to the backup key, and described as a `fault`. */
     async load() {
-      const [text, settingsText] = await Promise.all([
-        storage.getItem(DOCUMENT_KEY),
-        storage.getItem(SETTINGS_KEY).catch(() => null),
+      const [document, settingsText] = await Promise.all([
+        readDocument(),
+        items.getItem(SETTINGS_KEY).catch(() => null),
       ]);
-      if (text !== known.text) {
-        known = { text, ...(text === null ? NO_DOCUMENT : decodeDocument(text)) };
-      }
+      const { text, repairs, settings, damage } = document;
       return {
-        repairs: known.damage ? [] : known.repairs,
-        settings: decodeSettings(settingsText) ?? known.settings ?? DEFAULT_SETTINGS,
-        fault: known.damage && (await describeFault(known)),
-        hasDocument: text !== null,
+        isMissing: document === NO_DOCUMENT,
+        repairs: damage ? [] : repairs,
+        settings: decodeSettings(settingsText) ?? settings ?? DEFAULT_SETTINGS,
+        fault: damage && { ...damage, readable: repairs, backup: await backUp(text) },
       };
     },
 
-    saveRepairs,
-
-    async saveRepairsWithinLimit(repairs, settings) {
+    async saveRepairs(repairs, settings, { hasNewText }) {
       const text = encodeDocument(repairs, settings);
       const bytes = bytesOf(text);
-      if (bytes > MAX_DOCUMENT_BYTES && bytes > bytesOf(known.text ?? "")) {
-        throw new StorageFullError();
-      }
-      await writeDocument(text, repairs, settings);
+      const limit = hasNewText ? MAX_BYTES_WITH_NEW_TEXT : MAX_BYTES;
+      if (bytes > limit && bytes > bytesOf(known.text ?? "")) throw new StorageFullError();
+
+      await items.setItem(DOCUMENT_KEY, text);
+      known = { text, repairs, settings, damage: null };
     },
 
-    saveSettings: (settings) => storage.setItem(SETTINGS_KEY, encodeSettings(settings)),
+    saveSettings: (settings) => items.setItem(SETTINGS_KEY, encodeSettings(settings)),
 
-    /** The document goes last and holds the settings until then, so a failure loses neither. */
-    async erase(repairs, settings) {
-      await storage.removeItem(BACKUP_KEY);
-      await saveRepairs(repairs, settings);
-      await storage.removeItem(SETTINGS_KEY);
-      await storage.removeItem(DOCUMENT_KEY);
-      known = { text: null, ...NO_DOCUMENT };
+    async removeDocument() {
+      await items.removeItem(DOCUMENT_KEY);
+      known = NO_DOCUMENT;
     },
+    removeBackup: () => items.removeItem(BACKUP_KEY),
+    removeSettings: () => items.removeItem(SETTINGS_KEY),
   };
 }

@@ -1,8 +1,11 @@
-import { createWriteQueue } from "./writeQueue";
+import { shallow } from "zustand/shallow";
+
+import { now } from "./now";
 import {
   createRepair,
   editRepair,
   markRepairDone,
+  putRepairBack,
   reopenRepair,
   startRepair,
 } from "../rules/repair";
@@ -10,43 +13,54 @@ import { countByStatus, scoreChange } from "../rules/score";
 import { DEFAULT_SETTINGS } from "../rules/settings";
 import { createRepairStorage, StorageFullError } from "../services/repairStorage";
 
-const UNREADABLE = { kind: "unreadable", readable: [], hasBackup: false };
-const now = () => new Date().toISOString();
+const isUnreadable = (fault) => fault?.kind === "unreadable";
+const textLength = (repair) => (repair ? repair.title.length + repair.note.length : 0);
 
 /**
- * The saved state and every action on it. State changes only after its write has succeeded.
- * An action never rejects: it gives `{ problem }` where nothing was saved.
+ * The saved state and every action on it. State changes only after its write has succeeded. An
+ * action never rejects: it gives `{ before, after, score }`, or `{ problem }` where nothing was saved.
  */
-export const repairState = (storage, newId) => (set, get) => {
-  const repairStorage = createRepairStorage(storage);
-  const inTurn = createWriteQueue(storage.otherTabs);
+export const repairState = (device, newId) => (set, get) => {
+  const storage = createRepairStorage(device.items);
 
   async function load() {
-    const { hasDocument, ...saved } = await repairStorage.load();
+    const { isLoaded, fault } = get();
+    const { isMissing, ...saved } = await storage.load();
+    // With the repairs already open, it is only the action in hand that fails.
+    if (isLoaded && !fault && isUnreadable(saved.fault)) throw new Error("The read failed");
     // iOS rejects an unreadable value once and then calls it missing. That is no fresh install.
-    if (hasDocument || get().fault !== UNREADABLE) set({ ...saved, isLoaded: true });
+    if (!(isMissing && isUnreadable(fault))) set({ ...saved, isLoaded: true });
   }
 
-  const loadOrReport = () => load().catch(() => set({ fault: UNREADABLE, isLoaded: true }));
+  const inTurn = device.createQueue(load);
 
   const attempt = (task) =>
-    inTurn(task).catch((error) => ({
-      problem: error instanceof StorageFullError ? "storageFull" : "saveFailed",
-    }));
+    inTurn(task).then(
+      (outcome) => outcome ?? {},
+      (error) => ({ problem: error instanceof StorageFullError ? "storageFull" : "saveFailed" }),
+    );
 
-  const act = (change) =>
-    attempt(async () => {
-      if (storage.otherTabs) await load();
-      if (get().fault) return { problem: "saveFailed" };
-      return (await change(get())) ?? {};
-    });
+  const act = (task) => attempt(() => (get().fault ? { problem: "saveFailed" } : task(get())));
 
-  async function commit(repairs, save = repairStorage.saveRepairs) {
-    await save(repairs, get().settings);
-    set({ repairs, fault: null });
+  async function commit(repairs, { hasNewText = false, ...remembered } = {}) {
+    await storage.saveRepairs(repairs, get().settings, { hasNewText });
+    set({ repairs, fault: null, ...remembered });
   }
 
-  const replace = (id, change, save) =>
+  const outcomeOf = (repairs, before, after) => ({
+    before,
+    after,
+    score: scoreChange(countByStatus(repairs), before?.status, after.status),
+  });
+
+  const append = (create) =>
+    act(async ({ repairs }) => {
+      const after = create(newId(), now());
+      await commit([...repairs, after], { hasNewText: true, lastAddedId: after.id });
+      return outcomeOf(repairs, null, after);
+    });
+
+  const replace = (id, change, optionsFor) =>
     act(async ({ repairs }) => {
       const before = repairs.find((repair) => repair.id === id);
       const after = before && change(before, now());
@@ -54,64 +68,68 @@ export const repairState = (storage, newId) => (set, get) => {
 
       await commit(
         repairs.map((repair) => (repair === before ? after : repair)),
-        save,
+        { hasNewText: textLength(after) > textLength(before), ...optionsFor?.(before) },
       );
-      const score = scoreChange(countByStatus(repairs), before.status, after.status);
-      return { before, after, score };
+      return outcomeOf(repairs, before, after);
     });
-
-  storage.otherTabs?.onChange(() => attempt(load));
 
   return {
     isLoaded: false,
     fault: null,
     repairs: [],
     settings: DEFAULT_SETTINGS,
+    // These two last only while the app is open. `reopened` has, by id, what Reopen cleared.
+    lastAddedId: null,
+    reopened: new Map(),
 
-    open: () => inTurn(loadOrReport),
+    open: () => inTurn(load),
+    /** Waits for the actions that have already begun. */
+    settle: () => attempt(() => {}),
 
-    add: (details) =>
-      act(async ({ repairs }) => {
-        const after = createRepair(newId(), details, now());
-        await commit([...repairs, after], repairStorage.saveRepairsWithinLimit);
-        return { after };
-      }),
+    add: (details) => append((id, at) => createRepair(id, details, at)),
+    addFixed: (details) =>
+      append((id, at) => markRepairDone(createRepair(id, details, at), details, at)),
 
-    edit: (id, changes) =>
-      replace(
-        id,
-        (repair, at) => editRepair(repair, changes, at),
-        repairStorage.saveRepairsWithinLimit,
-      ),
-
+    edit: (id, changes) => replace(id, (repair, at) => editRepair(repair, changes, at)),
     start: (id) => replace(id, startRepair),
     markDone: (id, completion) =>
       replace(id, (repair, at) => markRepairDone(repair, completion, at)),
-    reopen: (id) => replace(id, reopenRepair),
+    reopen: (id) =>
+      replace(id, reopenRepair, (done) => ({ reopened: new Map(get().reopened).set(id, done) })),
+    putBack: (id) => replace(id, (repair, at) => putRepairBack(repair, get().reopened.get(id), at)),
+
+    /** Takes an action back by its outcome, unless the repair has changed again since. */
+    undo: ({ before, after }) =>
+      replace(
+        after.id,
+        (repair) => shallow(repair, after) && before,
+        () => ({ hasNewText: false }),
+      ),
 
     remove: (id) => act(({ repairs }) => commit(repairs.filter((repair) => repair.id !== id))),
 
     changeSettings: (changes) =>
       act(async ({ settings: current }) => {
         const settings = { ...current, ...changes };
-        await repairStorage.saveSettings(settings);
+        await storage.saveSettings(settings);
         set({ settings });
       }),
 
+    /** It only removes, so it needs no free space, and the state follows each step. */
     deleteAllData: () =>
-      act(async ({ repairs, settings }) => {
-        await repairStorage.erase(repairs, settings);
-        set({ repairs: [], settings: DEFAULT_SETTINGS });
+      act(async () => {
+        await storage.removeDocument();
+        set({ repairs: [], reopened: new Map() });
+        await storage.removeBackup();
+        await storage.removeSettings();
+        set({ settings: DEFAULT_SETTINGS });
       }),
 
     /** Writes over a bad document, with its readable repairs or with none. */
     recover: ({ keepReadable }) =>
-      attempt(async () => {
-        // Another tab may have recovered already.
-        if (storage.otherTabs) await loadOrReport();
+      attempt(() => {
         const { fault } = get();
-        if (fault) await commit(keepReadable ? fault.readable : []);
-        return {};
+        return fault && commit(keepReadable ? fault.readable : []);
       }),
   };
 };

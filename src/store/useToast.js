@@ -7,9 +7,22 @@ export const useToast = create(() => ({ toast: null }));
 
 let timer;
 
-/** Shows `{ message, subject, score, isError, onUndo }` in place of any earlier toast. */
+export function hideToast() {
+  clearTimeout(timer);
+  useToast.setState({ toast: null });
+}
+
+export function hideToastSoon({ onUndo }) {
+  clearTimeout(timer);
+  timer = setTimeout(hideToast, onUndo ? UNDO_MS : PLAIN_MS);
+}
+
+/**
+ * Shows `{ message, repair, score, isError, onUndo }` in place of any earlier toast. An error's
+ * time starts only once a screen has shown it.
+ */
 export function showToast(toast) {
   clearTimeout(timer);
   useToast.setState({ toast });
-  timer = setTimeout(() => useToast.setState({ toast: null }), toast.onUndo ? UNDO_MS : PLAIN_MS);
+  if (!toast.isError) hideToastSoon(toast);
 }

@@ -1,9 +1,11 @@
+// Every value of the look. LOOK.md gives each one's use.
 export const color = {
   page: "#17110D",
   surface: "#231A14",
   raised: "#2F231A",
   banner: "#43260F",
   hairline: "#43332A",
+  bannerRule: "#5E3B1D",
   scrim: "#000000A6",
   ink: "#F6EBDD",
   faded: "#BFAB96",
@@ -14,11 +16,41 @@ export const color = {
   done: "#A3CF8C",
 };
 
-export const radius = { banner: 32, card: 26, control: 20, pill: 999 };
+export const radius = { banner: 32, card: 26, control: 20, inner: 16, bar: 6, pill: 999 };
 
-export const space = { xs: 4, sm: 8, md: 12, gutter: 18, lg: 24 };
+export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 18, xl: 24 };
 
-export const size = { target: 48, control: 54, floatingButton: 60, column: 480 };
+export const size = {
+  target: 48,
+  chip: 44,
+  control: 54,
+  floatingButton: 60,
+  header: 64,
+  halo: 64,
+  check: 28,
+  ring: 112,
+  smallRing: 88,
+  note: 96,
+  tallNote: 160,
+  chart: 44,
+  bar: 8,
+  column: 480,
+};
+
+export const iconSize = { small: 18, usual: 22, large: 28 };
+
+export const line = { thin: 1, thick: 2, ring: 9 };
+
+export const opacity = { pressed: 0.65, busy: 0.8 };
+
+export const shadow = { floating: `0 4px 14px ${color.scrim}` };
+
+export const motion = { sweepDelay: 250, sweep: 700 };
+
+export const breakpoint = { shortScreen: 640, largeText: 1.3, narrowText: 270 };
+
+/** The most that the reader's text size enlarges these. All other text has no cap. */
+export const textCap = { total: 1.2, header: 1.4, compact: 1.5, score: 2 };
 
 const regular = "Nunito_600SemiBold";
 const bold = "Nunito_800ExtraBold";
@@ -34,6 +66,7 @@ export const type = {
   small: { fontFamily: regular, fontSize: 14 },
   captionStrong: { fontFamily: bold, fontSize: 12 },
   caption: { fontFamily: regular, fontSize: 12 },
+  count: { fontFamily: regular, fontSize: 12, letterSpacing: -0.3 },
 };
 
 export const roomIcon = {

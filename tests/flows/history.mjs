@@ -82,7 +82,7 @@ export default {
     const { finalCost, completedAt } = PAST[1];
     await openHistory(app);
     await app.tap("repair-door", "reopen");
-    await app.sees("toast", /ReopenedScore 100 → 75/);
+    await app.sees("toast", /Reopened, \$12\.50 clearedScore 100 → 75/);
     await app.failWrites(true);
     await app.tap("undo");
     await app.sees("toast", /Couldn't save — try again/);

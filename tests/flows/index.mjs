@@ -1,12 +1,29 @@
 // What a person does and sees, written once for the browser and both phone presets.
 import acceptance from "./acceptance.mjs";
+import adding from "./adding.mjs";
 import forms from "./forms.mjs";
 import history from "./history.mjs";
 import markDone from "./markDone.mjs";
 import planning from "./planning.mjs";
 import recovery from "./recovery.mjs";
+import rooms from "./rooms.mjs";
+import slips from "./slips.mjs";
+import spending from "./spending.mjs";
+import taps from "./taps.mjs";
 
-const AREAS = { acceptance, forms, history, markDone, planning, recovery };
+const AREAS = {
+  acceptance,
+  adding,
+  forms,
+  history,
+  markDone,
+  planning,
+  recovery,
+  rooms,
+  slips,
+  spending,
+  taps,
+};
 
 /** Pairs of a name and a function that takes a driver. */
 export const FLOWS = Object.entries(AREAS).flatMap(([area, flows]) =>

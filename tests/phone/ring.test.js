@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { Circle } from "react-native-svg";
 
-import { launch } from "../flows/helpers.mjs";
+import { fillNewRepair, launch } from "../flows/helpers.mjs";
 import { app } from "../support/phoneDriver";
 import { aDoneRepair, aRepair } from "../support/samples.mjs";
 
@@ -27,7 +27,7 @@ async function expectSweep(from, to) {
   const fills = await watchRing();
   expect([fills[0], fills.at(-1)]).toEqual([from, to]);
   expect(fills.length).toBeGreaterThan(5);
-  expect(fills).toEqual([...fills].sort((a, b) => a - b));
+  expect(fills).toEqual([...fills].sort((a, b) => (a - b) * (to - from)));
 }
 
 const launchHalfDone = () => launch(app, aRepair("tap"), aDoneRepair("fan", 1));
@@ -38,6 +38,21 @@ test("the ring sweeps from the old score to the new", async () => {
   await launchHalfDone();
   await app.tap("done-tap", "done-confirm");
   await expectSweep(50, 100);
+});
+
+test("it sweeps back after Undo", async () => {
+  await launchHalfDone();
+  await app.tap("done-tap", "done-confirm");
+  await watchRing();
+  await app.tap("undo");
+  await expectSweep(100, 50);
+});
+
+test("it sweeps for a job that is logged as already fixed", async () => {
+  await launchHalfDone();
+  await fillNewRepair(app, "Hinge");
+  await app.tap("kind-fixed", "save");
+  await expectSweep(50, 67);
 });
 
 test("a sweep that Home missed plays when it is next seen", async () => {

@@ -43,6 +43,10 @@ test.each([
   expect(Object.keys(en[group])).toEqual(values);
 });
 
+test("each room has three to five care tips", () => {
+  expect(Object.values(en.tips).filter(({ length }) => length < 3 || length > 5)).toEqual([]);
+});
+
 test("no text is unused", () => {
   const words = new Set(source.match(/\w+/g));
   const isUsed = (key) =>

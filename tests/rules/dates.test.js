@@ -2,8 +2,18 @@
 import { beforeEach, describe, expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { completionMoment, daysOfWeek, formatShortDay, toDate, toDay } from "../../src/rules/dates";
-import { repairValues, toDetails } from "../../src/rules/forms";
+import {
+  completionMoment,
+  daysOfWeek,
+  formatDate,
+  isBackdated,
+  isDay,
+  isMoment,
+  quickDueDays,
+  toDate,
+  toDay,
+} from "../../src/rules/dates";
+import { FIELDS, readFields, valuesOf } from "../../src/rules/formValues";
 import { inHistoryOrder, monthSections } from "../../src/rules/history";
 import { weeklyRhythm } from "../../src/rules/plan";
 import { anyDay, anyRepairs } from "../support/arbitraries";
@@ -35,12 +45,12 @@ describe.each(ZONES)("in %s", (timeZone) => {
   beforeEach(() => void setTimeZone(timeZone));
 
   test("a due date is shown as itself", () => {
-    expect(formatShortDay("2026-05-01", "2026-01-01")).toBe("May 1");
+    expect(formatDate("2026-05-01", "MMM d")).toBe("May 1");
     fc.assert(fc.property(day, (due) => toDay(toDate(due)) === due));
   });
 
   test("a due date is the same after three edits", () => {
-    const resave = (repair) => ({ ...repair, ...toDetails(repairValues(repair)) });
+    const resave = (repair) => ({ ...repair, ...readFields(valuesOf(repair), FIELDS.edit) });
     const repair = aRepair("a", { dueDate: "2026-07-10" });
     expect(resave(resave(resave(repair)))).toEqual(repair);
   });
@@ -73,6 +83,27 @@ describe.each(ZONES)("in %s", (timeZone) => {
     );
   });
 
+  test("the weekend is the first Saturday from today, and a week is seven days", () => {
+    fc.assert(
+      fc.property(day, (today) => {
+        const weekend = many(7, (n) => plusDays(today, n)).find(
+          (one) => new Date(one).getUTCDay() === 6,
+        );
+        expect(quickDueDays(today)).toEqual({ today, weekend, week: plusDays(today, 7) });
+      }),
+    );
+  });
+
+  test("a backdated job has no time of day, also when seen from another zone", () => {
+    const updatedAt = "2027-03-09T10:00:00.000Z";
+    const completedAt = completionMoment("2027-02-26", updatedAt);
+    expect(isBackdated({ completedAt, updatedAt: completedAt })).toBe(true);
+    setTimeZone("Asia/Kathmandu");
+    expect(isBackdated({ completedAt, updatedAt })).toBe(true);
+    expect(isBackdated({ completedAt: updatedAt, updatedAt })).toBe(false);
+    expect(isBackdated({ completedAt: "2027-02-26T12:00:00.137Z", updatedAt })).toBe(false);
+  });
+
   test("a completion falls under its local month", () => {
     const local = new Intl.DateTimeFormat("sv", { timeZone, year: "numeric", month: "2-digit" });
     fc.assert(
@@ -93,4 +124,13 @@ test.each([
   setTimeZone(zone);
   const data = [{ ...aDoneRepair("a", 1), completedAt: "2026-06-30T13:00Z" }];
   expect(monthSections(data)).toMatchObject([{ key, data }]);
+});
+
+test("a day or a moment is all of its text, and exists", () => {
+  const days = ["2028-02-29", "2027-01-31", "2027-02-28"];
+  const notDays = ["2027-02-29", "2027-04-31", " 2027-01-01", "2027-01-01T", ["2027-01-01"]];
+  expect([...days, ...notDays].filter(isDay)).toEqual(days);
+  const moments = ["1899-12-31T22:00:00.000Z", "9999-12-29T23:59-12:00", "0001-01-03T00:00Z"];
+  const notMoments = ["2027-01-01T10:00", "2027-01-01T10:00Z ", "9999-12-31T00:00Z"];
+  expect([...moments, ...notMoments].filter(isMoment)).toEqual(moments);
 });

@@ -1,9 +1,19 @@
-import { expect, test } from "@jest/globals";
+/* global setTimeZone */
+import { beforeEach, describe, expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { inHistoryOrder, monthSections, summarizeHistory } from "../../src/rules/history";
+import {
+  ALL_TIME,
+  inHistoryOrder,
+  monthSections,
+  monthsIn,
+  repairsIn,
+  spendingByMonth,
+  spendingByRoom,
+  summarizeHistory,
+  yearsOf,
+} from "../../src/rules/history";
 import { toCents } from "../../src/rules/money";
-import { createSearch } from "../../src/rules/search";
 import { anyRepairs } from "../support/arbitraries";
 import { aDoneRepair, aRepair } from "../support/samples.mjs";
 
@@ -38,14 +48,96 @@ test("month subtotals add up to the total, to the cent", () => {
   );
 });
 
+describe.each(["Pacific/Kiritimati", "Asia/Kolkata", "America/Los_Angeles"])("in %s", (zone) => {
+  beforeEach(() => void setTimeZone(zone));
+
+  // Half of the completions are within a day of a new year.
+  const nearNewYear = fc
+    .integer({ min: -1440, max: 1440 })
+    .map((minutes) => new Date(Date.UTC(2027, 0, 1, 0, minutes)).toISOString());
+  const anyHousehold = fc
+    .tuple(anyRepairs, fc.infiniteStream(nearNewYear))
+    .map(([repairs, moments]) =>
+      repairs.map((repair, n) =>
+        n % 2 && repair.completedAt ? { ...repair, completedAt: moments.next().value } : repair,
+      ),
+    );
+
+  test("years add up to all time, and rooms and months to their period, to the cent", () => {
+    const local = new Intl.DateTimeFormat("en", { timeZone: zone, year: "numeric" });
+    fc.assert(
+      fc.property(anyHousehold, (repairs) => {
+        const months = monthSections(inHistoryOrder(repairs));
+        const centsIn = (period) =>
+          toCents(summarizeHistory(repairsIn(monthsIn(months, period))).total);
+        const years = yearsOf(months);
+        expect(sum(years.map(centsIn))).toBe(
+          sum(repairs.map(({ finalCost }) => toCents(finalCost ?? 0))),
+        );
+
+        for (const period of [ALL_TIME, ...years]) {
+          const rooms = spendingByRoom(repairsIn(monthsIn(months, period))).map(({ spent }) =>
+            toCents(spent),
+          );
+          expect(sum(rooms)).toBe(centsIn(period));
+          expect(rooms).toEqual([...rooms].sort((a, b) => b - a));
+        }
+        for (const year of years) {
+          const own = repairs.filter(
+            ({ completedAt }) => completedAt && local.format(new Date(completedAt)) === year,
+          );
+          expect(centsIn(year)).toBe(sum(own.map(({ finalCost }) => toCents(finalCost))));
+          expect(
+            sum(spendingByMonth(months, year, "2030-06-01").map(({ spent }) => toCents(spent))),
+          ).toBe(centsIn(year));
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
+});
+
 test.each([
-  ["Chaudière", "CHAUDIERE"],
-  ["Chaudiere", "chaudie\u0300re"],
-  ["Łazienka", "lazienka"],
-  ["Straße", "STRASSE"],
-  ["Kid’s lamp", "lamp kid's"],
-  ["Ёлка", "елка"],
-])("%s is found by %s", (title, query) => {
-  const repairs = [aRepair("wanted", { title }), aRepair("other")];
-  expect(createSearch(repairs, { kitchen: "Kitchen" })(query)).toEqual([repairs[0]]);
+  [[[100, 112]], { count: 1, percent: 12, sign: 1 }],
+  [
+    [
+      [100, 50],
+      [300, 310],
+      [0, 90],
+      [null, 90],
+    ],
+    { count: 2, percent: 10, sign: -1 },
+  ],
+  [
+    [
+      [0.1, 0.3],
+      [0.2, 0],
+    ],
+    { count: 2, percent: 0, sign: 0 },
+  ],
+  [[[1000, 1001]], { count: 1, percent: 0, sign: 1 }],
+  [
+    [
+      [0, 5],
+      [null, 5],
+    ],
+    null,
+  ],
+])("estimates and final costs of %j come to %j", (pairs, estimates) => {
+  const done = pairs.map(([estimatedCost, cost]) =>
+    aDoneRepair("a", cost, "2027-01-01", { estimatedCost }),
+  );
+  expect(summaryOf(...done).estimates).toEqual(estimates);
+});
+
+test.each([
+  [ALL_TIME, "2026-04", "2027-03"],
+  ["2025", "2025-01", "2025-12"],
+])("the bars for %s run from %s to %s", (period, first, last) => {
+  const bars = spendingByMonth([{ key: last, spent: 5 }], period, "2027-03-31");
+  expect([bars.length, bars[0], bars.at(-1)]).toEqual([
+    12,
+    { month: first, spent: 0 },
+    { month: last, spent: 5 },
+  ]);
 });

@@ -1,28 +1,36 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
+import { boardSections } from "../../src/rules/board";
 import { daysOfWeek } from "../../src/rules/dates";
-import { inPlanOrder, timelineSections } from "../../src/rules/plan";
+import {
+  estimateSummary,
+  inPlanOrder,
+  stepInPlan,
+  timelineSections,
+  weeklyRhythm,
+} from "../../src/rules/plan";
 import { summarizeRoom } from "../../src/rules/rooms";
-import { aDoneRepair, aRepair, aStartedRepair } from "../support/samples.mjs";
+import { aDoneRepair, aRepair, aStartedRepair, many } from "../support/samples.mjs";
 
 const TODAY = "2027-03-09";
 
+const PLAN = [
+  aRepair("overdue", { priority: "low", dueDate: "2027-03-08" }),
+  aRepair("high", { priority: "high" }),
+  aStartedRepair("started"),
+  aRepair("sooner", { dueDate: TODAY }),
+  aRepair("later", { dueDate: "2027-04-01" }),
+  aRepair("older", { createdAt: "2026-01-05T10:00:00+02:00" }),
+  aRepair("a"),
+  aRepair("b"),
+];
+
 test("each rule of the plan decides only where those before it tie", () => {
-  const plan = [
-    aRepair("overdue", { priority: "low", dueDate: "2027-03-08" }),
-    aRepair("high", { priority: "high" }),
-    aStartedRepair("started"),
-    aRepair("sooner", { dueDate: TODAY }),
-    aRepair("later", { dueDate: "2027-04-01" }),
-    aRepair("older", { createdAt: "2026-01-05T10:00:00+02:00" }),
-    aRepair("a"),
-    aRepair("b"),
-  ];
-  const entered = [...plan, aDoneRepair("done", 1)];
+  const entered = [...PLAN, aDoneRepair("done", 1)];
   fc.assert(
     fc.property(fc.shuffledSubarray(entered, { minLength: entered.length }), (repairs) => {
-      expect(inPlanOrder(repairs, TODAY)).toEqual(plan);
+      expect(inPlanOrder(repairs, TODAY)).toEqual(PLAN);
     }),
   );
 });
@@ -44,4 +52,96 @@ test.each([
   ["in_progress", 50, [aRepair("a", { dueDate: TODAY }), aDoneRepair("b", 1)]],
 ])("a room is %s, with completion %s (%#)", (state, completion, repairs) => {
   expect(summarizeRoom(repairs, TODAY)).toMatchObject({ state, completion });
+});
+
+const idsIn = (sections) =>
+  Object.fromEntries(sections.map(({ key, data }) => [key, data.map(({ id }) => id)]));
+
+test("each step names the first rule that puts it ahead of the next, and the last wraps round", () => {
+  const steps = PLAN.map(({ id }) => stepInPlan(PLAN, id, TODAY));
+  expect(steps.map(({ place, reason }) => `${place} ${reason}`)).toEqual([
+    "1 overdue",
+    "2 priority",
+    "3 started",
+    "4 dueSooner",
+    "5 dueSooner",
+    "6 older",
+    "7 tie",
+    "8 last",
+  ]);
+  expect(steps.map(({ following }) => following)).toEqual([...PLAN.slice(1), PLAN[0]]);
+});
+
+test("a chosen repair that has left the plan gives way to the best next step", () => {
+  expect(stepInPlan(PLAN, "gone", TODAY).repair).toBe(PLAN[0]);
+  expect(stepInPlan([PLAN[0]], null, TODAY).reason).toBe("only");
+  expect(stepInPlan([], null, TODAY)).toBeNull();
+});
+
+test("the timeline files each repair by its due date, in plan order", () => {
+  const plan = [...PLAN, aRepair("sunday", { dueDate: "2027-03-14" })];
+  expect(Object.entries(idsIn(timelineSections(plan, TODAY, daysOfWeek(TODAY, "monday"))))).toEqual(
+    [
+      ["overdue", ["overdue"]],
+      ["week", ["sooner", "sunday"]],
+      ["later", ["later"]],
+      ["none", ["high", "started", "older", "a", "b"]],
+    ],
+  );
+});
+
+test("the week counts a completion from its first midnight up to its last", () => {
+  const times = ["03-07T23:59:59", "03-08T00:00:00", "03-14T23:59:59", "03-15T00:00:00"];
+  const done = times.map((time) =>
+    aDoneRepair(time, 1, TODAY, { completedAt: new Date(`2027-${time}`).toISOString() }),
+  );
+  const rhythm = weeklyRhythm(done, [], daysOfWeek(TODAY, "monday"));
+  expect(rhythm.map((day) => day.done.length)).toEqual([1, 0, 0, 0, 0, 0, 1]);
+});
+
+test("an estimate of 0 is an estimate, and a missing one is counted apart", () => {
+  const repairs = [0, 0.1, 0.2, null].map((estimatedCost) => aRepair("a", { estimatedCost }));
+  expect(estimateSummary(repairs)).toEqual({ total: 0.3, unestimated: 1 });
+});
+
+test.each([
+  ["high", ["high"]],
+  ["medium", ["started", "sooner", "later", "older", "a", "b"]],
+  ["low", ["overdue"]],
+  ["overdue", ["overdue"]],
+  ["all", PLAN.map(({ id }) => id)],
+])("the board's %s filter shows %j", (filter, kitchen) => {
+  expect(idsIn(boardSections(PLAN, filter, TODAY))).toEqual({ kitchen });
+});
+
+test("the board's rooms are in their fixed order", () => {
+  const rooms = ["kitchen", "bathroom", "bedroom", "balcony", "living", "utility"];
+  const plan = rooms.map((room) => aRepair(room, { room })).reverse();
+  expect(boardSections(plan, "all", TODAY).map(({ key }) => key)).toEqual(rooms);
+});
+
+test("a room counts In progress as open, and estimates only what is still to do", () => {
+  const repairs = [
+    aRepair("open", { estimatedCost: 10 }),
+    aStartedRepair("started", { estimatedCost: 5 }),
+    aDoneRepair("done", 70, TODAY, { estimatedCost: 100 }),
+  ];
+  expect(summarizeRoom(repairs, TODAY)).toMatchObject({
+    openCount: 2,
+    completion: 33,
+    estimated: 15,
+    spent: 70,
+  });
+});
+
+test("a room with one pressing repair among others needs attention", () => {
+  expect(summarizeRoom([aRepair("calm"), PLAN[1]], TODAY).state).toBe("attention");
+});
+
+test.each([
+  [199, 1, 99],
+  [1, 999, 1],
+])("%s done and %s open is %s%% complete", (done, open, completion) => {
+  const repairs = [...many(done, () => aDoneRepair("a", 1)), ...many(open, () => aRepair("b"))];
+  expect(summarizeRoom(repairs, TODAY).completion).toBe(completion);
 });

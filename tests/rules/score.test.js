@@ -13,7 +13,7 @@ import { anyRepairs } from "../support/arbitraries";
 import { aDoneRepair, aRepair, aStartedRepair } from "../support/samples.mjs";
 
 const AT = "2027-03-09T10:00:00.000Z";
-const finish = (repair) => markRepairDone(repair, { finalCost: null, completedAt: AT }, AT);
+const finish = (repair) => markRepairDone(repair, {}, AT);
 const unrounded = (repairs) => scoreOf(countByStatus(repairs), 10);
 const after = (move, moved, repairs) => repairs.map((one) => (one === moved ? move(one, AT) : one));
 
@@ -60,4 +60,25 @@ test("only the three status moves exist, and Reopen keeps the start time", () =>
     finish(aDoneRepair("a", 1)),
     reopenRepair(aRepair("a"), AT),
   ]).toEqual([null, null, null, null]);
+});
+
+test.each([
+  [
+    { open: 0, in_progress: 0, done: 0 },
+    { from: null, to: "100" },
+  ],
+  [
+    { open: 0, in_progress: 0, done: 3 },
+    { from: "100", to: "100" },
+  ],
+  [
+    { open: 3, in_progress: 0, done: 10 },
+    { from: "77", to: "79" },
+  ],
+  [
+    { open: 0, in_progress: 1, done: 3000 },
+    { from: "99.983339", to: "99.983344" },
+  ],
+])("a job that is already fixed takes %j to %j", (counts, change) => {
+  expect(scoreChange(counts, null, "done")).toEqual(change);
 });

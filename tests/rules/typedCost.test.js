@@ -26,9 +26,25 @@ describe.each(["en-US", "de-DE", "fr-FR", "en-IN", "ar-EG"])("in %s", (locale) =
     ["costNegative", ["-5", "−5", "-$5"]],
     ["costDecimals", ["0.125", "0,125"]],
     ["costSeparators", ["1.2.3", "1 2", "01,250.00", "1,250,00"]],
-    ["costRange", ["40-60", "40 – 60"]],
-    ["costNotANumber", ["1e3", "0x10", "abc", "4²", "50¢", "$", "."]],
-  ])("%s comes from %j", (expected, texts) => {
+    [
+      "costRange",
+      [
+        "40-60",
+        "40 – 60",
+        "80 to 120",
+        "$80 to $120",
+        "80 bis 120 €",
+        "80 à 120",
+        "80 or 90",
+        "80to120",
+        "80—120",
+        "80..120",
+        "between 80 and 120",
+      ],
+    ],
+    ["tooLong", ["1 ".repeat(2_500_000)]],
+    ["costNotANumber", ["1e3", "0x10", "abc", "4²", "50¢", "$", ".", "2 x 40", "40 dollars"]],
+  ])("%s comes from its texts", (expected, texts) => {
     expect(texts.map((text) => outcome(text, locale))).toEqual(texts.map(() => expected));
   });
 
@@ -68,4 +84,14 @@ test.each([
 
 test("an ambiguous amount offers both readings", () => {
   expect(readCost("1.250", "en-US").values).toEqual({ whole: "1250", decimal: "1.25" });
+});
+
+test.each([
+  [640, "kr", "sv-SE", "640,00\u00a0kr"],
+  [640, "zł", "pl-PL", "640,00\u00a0zł"],
+  [40, "CHF", "en-US", "CHF\u00a040.00"],
+  [1250, "R$", "pt-BR", "R$\u00a01.250,00"],
+  [40, "¥", "ja-JP", "¥40.00"],
+])("%s with %s in %s is shown as %s", (amount, symbol, locale, text) => {
+  expect(formatMoney(amount, symbol, locale)).toBe(text);
 });

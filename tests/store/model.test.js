@@ -3,10 +3,10 @@ import { expect, jest, test } from "@jest/globals";
 import * as fc from "fast-check";
 
 import { CURRENCY_SYMBOLS } from "../../src/rules/settings";
-import { anyCompletion, anyDetails } from "../support/arbitraries";
+import { anyCost, anyDetails } from "../support/arbitraries";
 import { createMemoryStorage } from "../support/memoryStorage";
 import { openStore } from "../support/openStore";
-import { aRepair } from "../support/samples.mjs";
+import { aRepair, KEYS } from "../support/samples.mjs";
 
 const ACTIONS = 12_000;
 const EMPTY = { repairs: [], settings: { currencySymbol: "$", weekStart: "monday" } };
@@ -19,7 +19,7 @@ const anyAction = fc.record({
   ),
   target: fc.nat(),
   details: anyDetails,
-  completion: anyCompletion,
+  completion: fc.record({ finalCost: anyCost }),
   currencySymbol: fc.constantFrom(...CURRENCY_SYMBOLS),
 });
 
@@ -30,7 +30,7 @@ const anyBurst = fc.record({
 });
 
 const argumentsOf = ({ kind, id, details, completion, currencySymbol }) =>
-  ({ add: [details], edit: [id, { details }], changeSettings: [{ currencySymbol }] })[kind] ?? [
+  ({ add: [details], edit: [id, details], changeSettings: [{ currencySymbol }] })[kind] ?? [
     id,
     completion,
   ];
@@ -47,7 +47,7 @@ function confirmed(model, { kind, id, details, completion, currencySymbol }, new
   const changes = {
     edit: details,
     start: { status: "in_progress", startedAt: now },
-    markDone: { status: "done", ...completion },
+    markDone: { status: "done", ...completion, completedAt: now },
     reopen: { status: "open", finalCost: null, completedAt: null },
   }[kind];
   const change = (one) => (one.id === id ? { ...one, ...changes, updatedAt: now } : one);
@@ -63,7 +63,9 @@ test("every confirmed change survives, and no failed one appears", async () => {
 
   for (const burst of fc.sample(anyBurst, ACTIONS / 4)) {
     jest.advanceTimersByTime(1000);
-    storage.refuses = (kind) => kind === "write" && burst.refusals.pop();
+    // Delete all data has no way back once the document has gone, so only that removal fails.
+    storage.refuses = (kind, key) =>
+      (kind === "write" || key === KEYS.document) && kind !== "read" && burst.refusals.pop();
     const actions = burst.actions.map((action) => ({
       ...action,
       id: model.repairs[action.target % model.repairs.length]?.id,

@@ -1,13 +1,12 @@
 import { expect, test } from "@jest/globals";
 
-import { MAX_DOCUMENT_BYTES } from "../../src/services/repairStorage";
 import { createMemoryStorage } from "../support/memoryStorage";
 import { openStore } from "../support/openStore";
 import { aRepair, documentOf, KEYS, many } from "../support/samples.mjs";
 
 const LIMIT = 1_700_000;
 const LONG = { note: "漢".repeat(1000) };
-const COMPLETION = { finalCost: 999_999.99, completedAt: "2027-03-09T10:00:00.000Z" };
+const COMPLETION = { finalCost: 999_999.99, completedOn: "2026-03-09" };
 const titles = (state) => state().repairs.map(({ title }) => title);
 const bytesIn = (storage) => new Blob([storage.items.get(KEYS.document)]).size;
 
@@ -30,7 +29,7 @@ test("the document never shrinks to the length at which iOS deletes before it sa
   expect((await openStore(storage))()).toMatchObject({ fault: null, repairs: [] });
 });
 
-test("the limit refuses growth alone", async () => {
+test("the limit refuses new text alone", async () => {
   const repairs = many(515, (n) => aRepair(`${n}`, LONG));
   const storage = createMemoryStorage({ [KEYS.document]: documentOf(repairs) });
   const state = await openStore(storage);
@@ -41,25 +40,65 @@ test("the limit refuses growth alone", async () => {
 
   for (const { id } of repairs.slice(0, 150)) await state().markDone(id, COMPLETION);
   expect(bytesIn(storage)).toBeGreaterThan(LIMIT);
-  const retitle = (title) => state().edit("500", { details: { title } });
+  const retitle = (title) => state().edit("500", { title });
   expect(await retitle("Longer")).toEqual({ problem: "storageFull" });
   expect(await retitle("S")).toHaveProperty("after.title", "S");
+  expect(await state().markDone("501", { note: `${LONG.note}!` })).toEqual({
+    problem: "storageFull",
+  });
+
+  await state().edit("0", { finalCost: 5 });
+  const corrections = { finalCost: 50, estimatedCost: 1234.56, dueDate: "2027-01-01" };
+  expect(await state().edit("0", corrections)).toMatchObject({ after: corrections });
+  expect(await state().undo(await state().markDone("502", { note: "" }))).toMatchObject({
+    after: LONG,
+  });
   expect((await openStore(storage))().repairs).toEqual(state().repairs);
 });
 
-test("a full document stays readable on Android after every possible status move", () => {
-  const smallest = aRepair("0".repeat(36), { title: "a", priority: "low", room: "living" });
-  const largest = { ...smallest, ...COMPLETION, status: "done", startedAt: smallest.createdAt };
-  const growth = JSON.stringify(largest).length / JSON.stringify(smallest).length;
-  expect(MAX_DOCUMENT_BYTES * growth).toBeLessThan(2 * 1024 * 1024 - 100_000);
+test("no change grows the document to a size that Android cannot read back", async () => {
+  const filler = aRepair("a", { note: "n".repeat(2_050_000 - documentOf([aRepair("a")]).length) });
+  const state = await openStore(createMemoryStorage({ [KEYS.document]: documentOf([filler]) }));
+  expect(await state().start("a")).toEqual({ problem: "storageFull" });
+  expect(await state().edit("a", { priority: "low" })).toHaveProperty("after");
+  expect(await state().edit("a", { priority: "medium" })).toHaveProperty("after");
 });
 
-test("Delete all data removes all three keys", async () => {
+async function storeWithAllKeys() {
   const storage = createMemoryStorage({ [KEYS.document]: "{oops" });
   const state = await openStore(storage);
   await state().recover({ keepReadable: false });
+  await state().add(aRepair("a"));
   await state().changeSettings({ weekStart: "sunday" });
   expect(storage.items.size).toBe(3);
-  await state().deleteAllData();
+  return { storage, state };
+}
+
+test("Delete all data removes all three keys, also where nothing can be written", async () => {
+  const { storage, state } = await storeWithAllKeys();
+  storage.refuses = (kind) => kind === "write";
+  expect(await state().deleteAllData()).toEqual({});
   expect(storage.items.size).toBe(0);
+  expect(state()).toMatchObject({ repairs: [], settings: { weekStart: "monday" } });
+});
+
+test.each([
+  [KEYS.document, 3],
+  [KEYS.backup, 2],
+  [KEYS.settings, 1],
+])("where %s cannot be removed, it says so and shows what is left", async (stuck, keysLeft) => {
+  const { storage, state } = await storeWithAllKeys();
+  storage.refuses = (kind, key) => kind === "removal" && key === stuck;
+  expect(await state().deleteAllData()).toEqual({ problem: "saveFailed" });
+  expect(storage.items.size).toBe(keysLeft);
+  const { repairs, settings } = (await openStore(storage))();
+  expect(state()).toMatchObject({ repairs, settings });
+});
+
+test("a read that fails once the repairs are open is no reason to offer Start fresh", async () => {
+  const storage = createMemoryStorage({ [KEYS.document]: documentOf([aRepair("a")]) });
+  const state = await openStore(storage);
+  storage.refuses = (kind) => kind === "read";
+  await expect(state().open()).rejects.toThrow();
+  expect(state()).toMatchObject({ fault: null, repairs: [{ id: "a" }] });
 });

@@ -7,7 +7,7 @@ const date = fc.date({ min: new Date(2025, 0), max: new Date(2028, 0), noInvalid
 
 const anyMoment = date.map((when) => when.toISOString());
 export const anyDay = anyMoment.map((moment) => moment.slice(0, 10));
-const anyCost = fc.nat(100_000_000).map((cents) => cents / 100);
+export const anyCost = fc.nat(100_000_000).map((cents) => cents / 100);
 
 export const anyDetails = fc.record(
   {
@@ -21,7 +21,7 @@ export const anyDetails = fc.record(
   { noNullPrototype: true },
 );
 
-export const anyCompletion = fc.record({ finalCost: anyCost, completedAt: anyMoment });
+const anyCompletion = fc.record({ finalCost: anyCost, completedAt: anyMoment });
 
 export const anyRepairs = fc
   .array(fc.tuple(anyDetails, fc.constantFrom(...STATUSES), anyMoment, anyCompletion), {

@@ -24,8 +24,12 @@ export const LIVED_IN_HOME = [
   done("tile", "Cracked tile", "bathroom", 48, 48, "2027-02-03"),
   done("valve", "Radiator valve", "living", 60, 75, "2026-12-11"),
   done("boiler", "Boiler service", "utility", 150, 180, "2026-11-04"),
+  done("boiler-2025", "Boiler service", "utility", 140, 150, "2025-11-10"),
   done("flush", "Running toilet", "bathroom", 50, 64, "2026-09-19"),
-  done("old-tap", "Dripping tap", "kitchen", 30, 32, "2026-06-14"),
+  {
+    ...done("old-tap", "Dripping tap", "kitchen", 30, 32, "2026-06-14"),
+    note: "Hot side.\nNew cartridge, part 4471.",
+  },
   done("blind", "Broken blind", "living", 120, 110, "2026-05-22"),
 ];
 
@@ -35,4 +39,5 @@ export const EXTREME_HOME = [
   aStartedRepair("tap", { ...extreme, dueDate: "2026-12-28" }),
   aRepair("hinge", { ...extreme, room: "bathroom", dueDate: "2027-03-10" }),
   aDoneRepair("fan", 1_000_000, "2027-03-08", { ...extreme, estimatedCost: 1 }),
+  aDoneRepair("old-tap", 1_000_000, "2026-06-14", { ...extreme, note: `part ${extreme.note}` }),
 ];

@@ -1,12 +1,12 @@
 /**
- * Stands in for async-storage. `refuses(kind, key)` makes a "read" or a "write" reject, and
- * `delayMs` slows the writes.
+ * Stands in for async-storage. `refuses(kind, key)` makes a "read", a "write" or a "removal"
+ * reject, and `delayMs` slows the last two.
  */
 export function createMemoryStorage(entries = {}) {
   const items = new Map(Object.entries(entries));
 
   async function access(kind, key, perform) {
-    if (kind === "write" && storage.delayMs) {
+    if (kind !== "read" && storage.delayMs) {
       await new Promise((resolve) => setTimeout(resolve, storage.delayMs));
     }
     if (storage.refuses(kind, key)) throw new Error(`The ${kind} of ${key} failed`);
@@ -19,7 +19,7 @@ export function createMemoryStorage(entries = {}) {
     delayMs: 0,
     getItem: (key) => access("read", key, () => items.get(key) ?? null),
     setItem: (key, text) => access("write", key, () => void items.set(key, text)),
-    removeItem: (key) => access("write", key, () => void items.delete(key)),
+    removeItem: (key) => access("removal", key, () => void items.delete(key)),
   };
   return storage;
 }

@@ -1,27 +1,32 @@
-import { expect, jest } from "@jest/globals";
+import { beforeEach, expect, jest } from "@jest/globals";
 import storage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Platform, TextInput } from "react-native";
 
 import App from "../../App";
+import { useClock } from "../../src/store/useClock";
 import { useRepairStore } from "../../src/store/useRepairStore";
 import { useToast } from "../../src/store/useToast";
+import { setWindow, USUAL_PHONE } from "./layout/windows";
 import { KEYS, NOW } from "./samples.mjs";
 
 const MOMENT_MS = 20;
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function fire(id, ...event) {
-  fireEvent(await screen.findByTestId(id), ...event);
+  fireEvent((await screen.findAllByTestId(id))[0], ...event);
   await wait(MOMENT_MS);
 }
 
 async function start() {
-  for (const store of [useRepairStore, useToast]) store.setState(store.getInitialState(), true);
+  for (const store of [useRepairStore, useToast, useClock])
+    store.setState(store.getInitialState(), true);
   render(<App />);
   await wait(MOMENT_MS);
 }
+
+beforeEach(() => setWindow(USUAL_PHONE));
 
 /** Drives the app under a phone preset, by the same calls as the browser's driver. */
 export const app = {
@@ -34,6 +39,7 @@ export const app = {
     jest.useFakeTimers({ now: new Date(NOW) });
     Object.assign(storage, { refuses, delayMs: 0 });
     storage.items.clear();
+    TextInput.prototype.focus.mockClear();
     if (document) storage.items.set(KEYS.document, document);
     return start();
   },
@@ -47,7 +53,8 @@ export const app = {
   },
   type: (field, text) => fire(`field-${field}`, "changeText", text),
   async choose(field, value) {
-    if (Platform.OS === "ios") await app.tap(`field-${field}`);
+    const isFolded = Platform.OS === "ios" && !screen.queryByTestId(`wheel-${field}`);
+    if (isFolded) await app.tap(`field-${field}`);
     await fire(`${Platform.OS === "ios" ? "wheel" : "field"}-${field}`, "valueChange", value);
   },
   async pickDay(field, day) {
@@ -68,6 +75,12 @@ export const app = {
   expect,
   sees: async (id, text) =>
     expect(await screen.findByTestId(id)).toHaveTextContent(text, { exact: false }),
+  counts: (id, count) => expect(screen.queryAllByTestId(id)).toHaveLength(count),
+  hasFocus(field) {
+    const focused = TextInput.prototype.focus.mock.contexts.at(-1);
+    const { autoFocus } = screen.getByTestId(`field-${field}`).props;
+    expect(focused ? focused.props.testID === `field-${field}` : autoFocus).toBe(true);
+  },
   lacks: (id) => expect(screen.queryByTestId(id)).toBeNull(),
   holds: (field, text) => expect(screen.getByTestId(`field-${field}`)).toHaveDisplayValue(text),
   hears: (label) => expect(screen.getByLabelText(label)).toBeOnTheScreen(),

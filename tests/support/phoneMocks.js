@@ -19,3 +19,10 @@ jest.mock(
   "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
   () => ({}),
 );
+
+// The preset's ScrollView has nothing behind these methods.
+for (const method of ["getNativeScrollRef", "getScrollResponder"]) {
+  require("react-native").ScrollView.prototype[method] = function () {
+    return this;
+  };
+}

@@ -34,7 +34,7 @@ export const aDoneRepair = (id, finalCost, day = "2027-03-02", fields = {}) =>
   aRepair(id, {
     status: "done",
     finalCost,
-    completedAt: new Date(`${day}T14:30:00`).toISOString(),
+    completedAt: new Date(`${day}T14:30:12.345`).toISOString(),
     ...fields,
   });
 

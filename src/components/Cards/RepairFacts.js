@@ -1,23 +1,23 @@
 import { StyleSheet, View } from "react-native";
 
 import { t } from "../../i18n";
-import { formatShortDay } from "../../rules/dates";
 import { isDone, isOverdue } from "../../rules/repair";
 import { layout } from "../../styles/layout";
 import { color, priorityTone, radius, space } from "../../styles/theme";
 import AppText from "../Common/AppText";
+import { shortDayText } from "../Common/dateTexts";
 
 function dueKey(repair, today) {
   if (isOverdue(repair, today)) return "due.overdue";
   return repair.dueDate === today ? "due.today" : "due.on";
 }
 
-/** The priority chip, the status and, for an active repair, the due date. */
-export default function RepairFacts({ repair, today }) {
+/** The priority chip, the status and, for an active repair, the due date, before `children`. */
+export default function RepairFacts({ repair, today, children }) {
   const showsDue = repair.dueDate !== null && !isDone(repair);
 
   return (
-    <View style={[layout.row, styles.facts]}>
+    <View style={layout.row}>
       <AppText kind="small" tone={priorityTone[repair.priority]} style={styles.chip}>
         {t(`priority.${repair.priority}`)}
       </AppText>
@@ -26,19 +26,19 @@ export default function RepairFacts({ repair, today }) {
       </AppText>
       {showsDue && (
         <AppText kind="small" tone={isOverdue(repair, today) ? "alert" : "faded"}>
-          {t(dueKey(repair, today), { day: formatShortDay(repair.dueDate, today) })}
+          {t(dueKey(repair, today), { day: shortDayText(repair.dueDate, today) })}
         </AppText>
       )}
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: space.md },
   chip: {
     overflow: "hidden",
-    paddingHorizontal: space.sm + 2,
-    paddingVertical: 2,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
     borderRadius: radius.pill,
     backgroundColor: color.page,
   },

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import RepairFacts from "./RepairFacts";
-import { space } from "../../styles/theme";
+import { space, textCap } from "../../styles/theme";
 import AppText from "../Common/AppText";
 
 const LONG_TITLE = 32;
 
-/** A repair as a banner shows it, under the words `lead`. */
-export default function RepairHeadline({ lead, repair, today }) {
+/** A repair as a banner shows it, under the words `lead`. `children` join its facts. */
+export default function RepairHeadline({ lead, repair, today, children }) {
   return (
     <View>
       <AppText kind="small" tone="amber">
@@ -15,12 +15,14 @@ export default function RepairHeadline({ lead, repair, today }) {
       </AppText>
       <AppText
         kind={repair.title.length > LONG_TITLE ? "section" : "title"}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={textCap.compact}
         style={styles.title}
       >
         {repair.title}
       </AppText>
-      <RepairFacts repair={repair} today={today} />
+      <RepairFacts repair={repair} today={today}>
+        {children}
+      </RepairFacts>
     </View>
   );
 }

@@ -2,19 +2,23 @@ import { StyleSheet } from "react-native";
 
 import AppText from "./AppText";
 import Tappable from "./Tappable";
-import { color, radius, size, space } from "../../styles/theme";
+import { color, opacity, radius, size, space } from "../../styles/theme";
 
-const LABEL_TONE = { main: "onAmber", plain: "ink", danger: "alert" };
+const LABEL_TONE = { main: "onAmber", plain: "ink", danger: "alert", chip: "ink" };
 
 export default function Button({ label, kind = "main", isBusy = false, style, ...props }) {
   return (
     <Tappable
       aria-label={label}
       aria-busy={isBusy}
-      style={[styles.button, kind === "main" && styles.main, isBusy && styles.busy, style]}
+      style={[styles.button, styles[kind], isBusy && styles.busy, style]}
       {...props}
     >
-      <AppText kind="strong" tone={LABEL_TONE[kind]} style={styles.label}>
+      <AppText
+        kind={kind === "chip" ? "smallStrong" : "strong"}
+        tone={LABEL_TONE[kind]}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>
@@ -27,12 +31,13 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: size.control,
     justifyContent: "center",
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.control,
     backgroundColor: color.raised,
   },
   main: { flexGrow: 3, backgroundColor: color.amber },
-  busy: { opacity: 0.8 },
+  chip: { minHeight: size.target, borderRadius: radius.pill },
+  busy: { opacity: opacity.busy },
   label: { textAlign: "center" },
 });

@@ -8,25 +8,25 @@ import { t } from "../../i18n";
 import { space } from "../../styles/theme";
 
 /** Asks before a loss. `question` names a group of texts under "confirm". */
-export default function ConfirmDialog({ question, subject, saving, onConfirm, onCancel }) {
-  const text = t(`confirm.${question}`, { returnObjects: true });
+export default function ConfirmDialog({ question, values, subject, saving, onConfirm, onCancel }) {
+  const text = (part) => t(`confirm.${question}.${part}`, values);
   const cancel = () => !saving?.isBusy && onCancel();
 
   return (
-    <Overlay label={text.title} onClose={cancel}>
+    <Overlay label={text("title")} onClose={cancel}>
       <ScrollView contentContainerStyle={styles.text}>
         <AppText kind="section" role="heading" aria-level={2}>
-          {text.title}
+          {text("title")}
         </AppText>
         {subject && <AppText kind="strong">{subject}</AppText>}
-        <AppText tone="faded">{text.message}</AppText>
+        <AppText tone="faded">{text("message")}</AppText>
       </ScrollView>
       <ActionBar problem={saving?.problem}>
-        <Button testID="dialog-cancel" kind="plain" label={text.no} onPress={cancel} />
+        <Button testID="dialog-cancel" kind="plain" label={text("no")} onPress={cancel} />
         <Button
           testID="dialog-confirm"
           kind="danger"
-          label={text.yes}
+          label={text("yes")}
           isBusy={saving?.isBusy}
           onPress={onConfirm}
         />

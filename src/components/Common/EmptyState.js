@@ -2,13 +2,13 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "./AppText";
 import Icon from "./Icon";
-import { color, radius, space } from "../../styles/theme";
+import { color, radius, size, space } from "../../styles/theme";
 
 export default function EmptyState({ icon, message, children }) {
   return (
     <View style={styles.empty}>
       <View style={styles.halo}>
-        <Icon name={icon} tone="amber" size={28} />
+        <Icon name={icon} tone="amber" size="large" />
       </View>
       <AppText tone="faded" style={styles.message}>
         {message}
@@ -19,10 +19,10 @@ export default function EmptyState({ icon, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: "center", gap: space.md, paddingVertical: space.lg },
+  empty: { alignItems: "center", gap: space.md, paddingVertical: space.xl },
   halo: {
-    minWidth: 64,
-    minHeight: 64,
+    minWidth: size.halo,
+    minHeight: size.halo,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.card,

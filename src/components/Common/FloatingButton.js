@@ -2,14 +2,14 @@ import { StyleSheet } from "react-native";
 
 import IconButton from "./IconButton";
 import { t } from "../../i18n";
-import { color, size, space } from "../../styles/theme";
+import { color, radius, shadow, size, space } from "../../styles/theme";
 
 export default function FloatingButton({ onPress }) {
   return (
     <IconButton
       testID="add-repair"
       icon="add"
-      iconSize={28}
+      iconSize="large"
       tone="onAmber"
       label={t("action.add")}
       onPress={onPress}
@@ -25,8 +25,8 @@ const styles = StyleSheet.create({
     bottom: space.md,
     width: size.floatingButton,
     height: size.floatingButton,
-    borderRadius: 24,
+    borderRadius: radius.card,
     backgroundColor: color.amber,
-    boxShadow: `0 4px 14px ${color.scrim}`,
+    boxShadow: shadow.floating,
   },
 });

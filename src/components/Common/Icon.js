@@ -1,6 +1,6 @@
 import { Ionicons } from "../../styles/fonts";
-import { color } from "../../styles/theme";
+import { color, iconSize } from "../../styles/theme";
 
-export default function Icon({ name, tone = "ink", size = 22 }) {
-  return <Ionicons name={name} size={size} color={color[tone]} aria-hidden />;
+export default function Icon({ name, tone = "ink", size = "usual" }) {
+  return <Ionicons name={name} size={iconSize[size]} color={color[tone]} aria-hidden />;
 }

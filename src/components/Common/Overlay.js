@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { withoutEcho } from "./withoutEcho";
+import { unlessStray } from "./secondTouch";
 import { layout } from "../../styles/layout";
-import { color, radius, size, space } from "../../styles/theme";
+import { color, line, radius, size, space } from "../../styles/theme";
 
 /** A panel over the dimmed screen: a sheet at its foot, or a dialog in its middle. */
 export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow, children }) {
@@ -23,6 +23,8 @@ export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow,
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, styles.scrim]}>
         <View
           style={[isSheet ? styles.foot : styles.middle, { paddingTop: insets.top + space.sm }]}
+          // A view that only lays out is flattened away, and its handler with it.
+          collapsable={false}
           onAccessibilityEscape={onClose}
         >
           <View
@@ -36,7 +38,7 @@ export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow,
             accessible={false}
             tabIndex={-1}
             style={styles.outside}
-            onPress={withoutEcho(onTapOutside ?? onClose)}
+            onPress={unlessStray("outside", onTapOutside ?? onClose)}
           />
         </View>
       </KeyboardAvoidingView>
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
     maxWidth: size.column,
     paddingTop: space.gutter,
     paddingBottom: space.xs,
-    borderWidth: 1,
+    borderWidth: line.thin,
     borderColor: color.hairline,
     borderRadius: radius.banner,
     backgroundColor: color.surface,

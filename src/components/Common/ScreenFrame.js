@@ -5,7 +5,7 @@ import AppText from "./AppText";
 import IconButton from "./IconButton";
 import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
-import { color, space } from "../../styles/theme";
+import { color, line, size, space, textCap } from "../../styles/theme";
 
 /** A header, a body and an optional footer, clear of the system bars and the keyboard. */
 export default function ScreenFrame({ name, title, onBack, footer, hasInputs = false, children }) {
@@ -27,7 +27,7 @@ export default function ScreenFrame({ name, title, onBack, footer, hasInputs = f
             kind="title"
             role="heading"
             aria-level={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={textCap.header}
             style={styles.title}
           >
             {title}
@@ -46,10 +46,14 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    minHeight: 72,
+    minHeight: size.header,
     paddingHorizontal: space.gutter,
   },
   title: { flex: 1, minWidth: 0 },
-  footer: { borderTopWidth: 1, borderColor: color.hairline, backgroundColor: color.surface },
+  footer: {
+    borderTopWidth: line.thin,
+    borderColor: color.hairline,
+    backgroundColor: color.surface,
+  },
   underFooter: { backgroundColor: color.surface },
 });

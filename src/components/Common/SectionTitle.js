@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import { layout } from "../../styles/layout";
-import { space } from "../../styles/theme";
+import { color, space } from "../../styles/theme";
 
 export default function SectionTitle({ title, icon, aside, testID }) {
   return (
     <View testID={testID} style={[layout.row, styles.title]}>
       {icon && <Icon name={icon} tone="amber" />}
-      <AppText kind="section" role="heading" aria-level={2} style={styles.words}>
+      <AppText kind="section" role="heading" aria-level={2} style={styles.text}>
         {title}
       </AppText>
       {aside && (
@@ -22,6 +22,7 @@ export default function SectionTitle({ title, icon, aside, testID }) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: space.gutter },
-  words: { flexGrow: 1 },
+  // Filled, so that cards can pass under one that stays in view.
+  title: { paddingTop: space.sm, paddingBottom: space.sm, backgroundColor: color.page },
+  text: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "./AppText";
 import { layout } from "../../styles/layout";
-import { space } from "../../styles/theme";
+import { space, textCap } from "../../styles/theme";
 
 /** A label with its value at the end of the line, which a screen reader reads as one. */
 export default function Stat({ label, value, kind = "strong", tone, testID }) {
@@ -11,11 +11,17 @@ export default function Stat({ label, value, kind = "strong", tone, testID }) {
       <AppText kind="small" tone="faded">
         {label}
       </AppText>
-      <AppText testID={testID} kind={kind} tone={tone} style={styles.value}>
+      <AppText
+        testID={testID}
+        kind={kind}
+        tone={tone}
+        maxFontSizeMultiplier={kind === "section" ? textCap.compact : undefined}
+        style={layout.trailing}
+      >
         {value}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: space.xs }, value: { marginLeft: "auto" } });
+const styles = StyleSheet.create({ row: { columnGap: space.xs } });

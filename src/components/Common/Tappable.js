@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from "react-native";
 
-import { withoutEcho } from "./withoutEcho";
-import { size } from "../../styles/theme";
+import { unlessStray } from "./secondTouch";
+import { opacity, size } from "../../styles/theme";
 
 /** Anything that can be tapped: it has a role, is thumb-sized and dims under the finger. */
 export default function Tappable({ style, onPress, ...props }) {
@@ -9,7 +9,8 @@ export default function Tappable({ style, onPress, ...props }) {
     <Pressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      onPress={withoutEcho(onPress)}
+      // With its label, because a Start that has turned into Mark done is another control.
+      onPress={unlessStray(`${props.testID} ${props["aria-label"]}`, onPress)}
       {...props}
     />
   );
@@ -17,5 +18,5 @@ export default function Tappable({ style, onPress, ...props }) {
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target },
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: opacity.pressed },
 });

@@ -1,13 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
-import { color, radius, space } from "../../styles/theme";
+import { color, radius, size, space } from "../../styles/theme";
 import AppText from "../Common/AppText";
 import Tappable from "../Common/Tappable";
 
-/** One of a few `options`, all in view: a segmented control, or with `isChips` a row of chips. */
-export default function Choices({ name, label, value, options, onChange, isChips }) {
+/** One of a few `options`: a segmented control, or with `isChips` a row of chips. */
+export default function Choices({ name, label, value, options, onChange, isChips, style }) {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.row, !isChips && styles.track]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, !isChips && styles.track, style]}
+    >
       {options.map((option) => {
         const isChosen = option.value === value;
         const choose = () => onChange(option.value);
@@ -18,7 +22,7 @@ export default function Choices({ name, label, value, options, onChange, isChips
             role="radio"
             aria-label={option.label}
             aria-checked={isChosen}
-            style={[styles.choice, isChips && styles.chip, isChosen && styles.chosen]}
+            style={[styles.choice, isChips && styles.chip, option.style, isChosen && styles.chosen]}
             onPress={choose}
             // On the web only the button role answers to the space bar.
             onKeyUp={({ key }) => key === " " && choose()}
@@ -33,17 +37,21 @@ export default function Choices({ name, label, value, options, onChange, isChips
   );
 }
 
+/** Options for `values`, each labelled by `labelOf`. */
+export const optionsOf = (values, labelOf) =>
+  values.map((value) => ({ value, label: labelOf(value) }));
+
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
-  track: { padding: 3, borderRadius: radius.control, backgroundColor: color.raised },
+  track: { padding: space.xs, borderRadius: radius.control, backgroundColor: color.raised },
   choice: {
     flexGrow: 1,
     minWidth: "30%",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 6,
-    borderRadius: radius.control - 3,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.inner,
   },
-  chip: { minWidth: 44, borderRadius: radius.pill, backgroundColor: color.raised },
+  chip: { minWidth: size.chip, borderRadius: radius.pill, backgroundColor: color.raised },
   chosen: { backgroundColor: color.amber },
 });

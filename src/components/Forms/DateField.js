@@ -7,8 +7,8 @@ import { t } from "../../i18n";
 import { size } from "../../styles/theme";
 import IconButton from "../Common/IconButton";
 
-/** A calendar day, or "" for none. */
-export default function DateField({ value, onChange, limits, isOptional, ...field }) {
+/** A day, or "" for none. `calendar` has `today`, `weekStart`, `zone` and any `latest` day. */
+export default function DateField({ value, onChange, calendar, isOptional, ...field }) {
   // A new input after each clear has no open calendar and no half-typed date.
   const [timesCleared, setTimesCleared] = useState(0);
   const clear = () => {
@@ -24,7 +24,7 @@ export default function DateField({ value, onChange, limits, isOptional, ...fiel
         error={field.error}
         value={value}
         onChange={onChange}
-        {...limits}
+        {...calendar}
       >
         {isOptional && value !== "" && (
           <IconButton

@@ -5,18 +5,22 @@ import { Keyboard, Platform } from "react-native";
 
 import PickerButton from "./PickerButton";
 import { t } from "../../i18n";
-import { firstWeekday, formatDate, toDate, toDay } from "../../rules/dates";
+import { firstWeekday, noonOf, toDate, toDay } from "../../rules/dates";
 import { color } from "../../styles/theme";
 import ButtonRow from "../Common/ButtonRow";
+import { dateText } from "../Common/dateTexts";
 
 /** The phone's own calendar: a dialog on Android, and unfolded under the field on iOS. */
 export default function DayInput(props) {
-  const { control, error, value, onChange, today, latest, weekStart, children } = props;
+  const { control, error, value, onChange, today, latest, weekStart, zone, children } = props;
   const [isUnfolded, setUnfolded] = useState(false);
 
   const calendar = {
     mode: "date",
-    value: toDate(value || today),
+    // After a flight the phone is in one zone and the app's dates are still in another. The picker
+    // keeps the hour that it was given, so noon is the safest where it does not know the name.
+    timeZoneName: zone,
+    value: noonOf(value || today),
     maximumDate: latest && endOfDay(toDate(latest)),
     onValueChange: (_event, date) => onChange(toDay(date)),
   };
@@ -40,7 +44,7 @@ export default function DayInput(props) {
           aria-expanded={isUnfolded}
           error={error}
           icon="calendar-outline"
-          text={value ? formatDate(value, t("format.day")) : t("form.noDate")}
+          text={value ? dateText(value, "day") : t("form.noDate")}
           isPlaceholder={!value}
           onPress={openCalendar}
         />

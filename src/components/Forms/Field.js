@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { space } from "../../styles/theme";
 import AppText from "../Common/AppText";
 import ErrorText from "../Common/ErrorText";
 
@@ -23,4 +24,4 @@ export default function Field({ name, label, error, hint, frameRef, children }) 
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({ field: { gap: space.xs } });

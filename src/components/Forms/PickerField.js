@@ -5,7 +5,7 @@ import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { controlBox, controlText } from "./controlStyles";
 import Field, { controlProps } from "./Field";
 import PickerButton from "./PickerButton";
-import { color, size, type } from "../../styles/theme";
+import { color, line, size, space, type } from "../../styles/theme";
 import Icon from "../Common/Icon";
 
 /** One of `options`, each `{ value, label }`. The value "" is the placeholder. */
@@ -53,7 +53,7 @@ export default function PickerField({ value, options, onChange, ...field }) {
         })}
         {Platform.OS === "web" && (
           <View style={styles.arrow}>
-            <Icon name="chevron-down" tone="faded" size={20} />
+            <Icon name="chevron-down" tone="faded" />
           </View>
         )}
       </View>
@@ -65,11 +65,11 @@ const styles = StyleSheet.create({
   wheel: { ...type.body, color: color.ink },
   box: { justifyContent: "center" },
   menu: Platform.select({
-    android: { color: color.ink, marginHorizontal: 8 },
+    android: { color: color.ink, marginHorizontal: space.sm },
     web: {
       ...StyleSheet.flatten(controlText),
       appearance: "none",
-      minHeight: size.control - 2,
+      minHeight: size.control - 2 * line.thin,
       paddingRight: size.control,
       borderWidth: 0,
       borderRadius: "inherit",
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     },
   }),
   placeholder: { color: color.faded },
-  arrow: { position: "absolute", right: 16, pointerEvents: "none" },
+  arrow: { position: "absolute", right: space.lg, pointerEvents: "none" },
 });

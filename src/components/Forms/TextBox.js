@@ -1,7 +1,8 @@
 import { StyleSheet, TextInput } from "react-native";
 
 import { controlBox, controlText } from "./controlStyles";
-import { color } from "../../styles/theme";
+import { color, size, space } from "../../styles/theme";
+import { noteTouch } from "../Common/secondTouch";
 
 export default function TextBox({ error, ...props }) {
   return (
@@ -11,11 +12,19 @@ export default function TextBox({ error, ...props }) {
       placeholderTextColor={color.faded}
       selectionColor={color.ember}
       style={[controlBox(error), controlText, props.multiline && styles.tall]}
+      // The keyboard that a touch opens can lift Save to where the finger is.
+      onPressIn={(event) => noteTouch(props.testID, event)}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  tall: { minHeight: 96, paddingTop: 14, paddingBottom: 14, textAlignVertical: "top" },
+  tall: {
+    minHeight: size.note,
+    maxHeight: size.tallNote,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    textAlignVertical: "top",
+  },
 });

@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native";
 
-import { color, radius, size, type } from "../../styles/theme";
+import { color, line, radius, size, space, type } from "../../styles/theme";
 
 const control = StyleSheet.create({
   box: {
     minHeight: size.control,
-    borderWidth: 1,
+    borderWidth: line.thin,
     borderColor: color.hairline,
     borderRadius: radius.control,
     backgroundColor: color.raised,
   },
   invalid: { borderColor: color.alert },
-  text: { ...type.body, color: color.ink, paddingHorizontal: 16 },
+  text: { ...type.body, color: color.ink, paddingHorizontal: space.lg },
 });
 
 export const controlBox = (error) => [control.box, error && control.invalid];

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import Button from "../../components/Common/Button";
@@ -7,15 +8,33 @@ import { useRepairStore } from "../../store/useRepairStore";
 import useSaving from "../forms/useSaving";
 import { notify } from "../toasts/notify";
 
-export default function DeleteButton({ repair, onDeleted }) {
-  const remove = useRepairStore((state) => state.remove);
-  const [isAsking, setAsking] = useState(false);
+// The dialog owns its attempt, so an error goes when it closes.
+function DeleteDialog({ repair, onDeleted, onClose }) {
   const saving = useSaving();
+  const remove = () => useRepairStore.getState().remove(repair.id);
 
-  function finishDeleting() {
+  return (
+    <ConfirmDialog
+      question="delete"
+      subject={repair.title}
+      saving={saving}
+      onConfirm={() => saving.run(remove, onDeleted)}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** Asks, deletes, and then leaves every screen of that repair. */
+export default function DeleteButton({ repair, onLeaving }) {
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+
+  function leave() {
     setAsking(false);
-    notify({ message: t("toast.deleted"), subject: repair.title });
-    onDeleted();
+    notify({ message: t("toast.deleted"), repair });
+    onLeaving?.();
+    const { routes } = navigation.getState();
+    navigation.pop(routes.filter(({ params }) => params?.id === repair.id).length);
   }
 
   return (
@@ -27,13 +46,7 @@ export default function DeleteButton({ repair, onDeleted }) {
         onPress={() => setAsking(true)}
       />
       {isAsking && (
-        <ConfirmDialog
-          question="delete"
-          subject={repair.title}
-          saving={saving}
-          onConfirm={() => saving.run(() => remove(repair.id), finishDeleting)}
-          onCancel={() => setAsking(false)}
-        />
+        <DeleteDialog repair={repair} onDeleted={leave} onClose={() => setAsking(false)} />
       )}
     </>
   );

@@ -1,27 +1,40 @@
-// The moves that act at once and stay on the screen.
+// The changes that act at once, and answer with a toast.
 import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
-import { notify, notifyProblem } from "../toasts/notify";
+import { notify, notifyProblem, withCostOf } from "../toasts/notify";
 
-function report({ problem, after, score }, message, { onUndo, onRetry } = {}) {
-  // "Out of date" here is a second tap, and the screen already shows the move.
-  if (problem === "outOfDate") return;
-  if (problem) notifyProblem(problem, { onUndo: onRetry });
-  else notify({ message, subject: after.title, score, onUndo });
+// A second tap during a slow write is dropped, not reported as a repair that has changed.
+const underWay = new Set();
+
+async function run(action, repair, argument, { toastFor, onRetry }) {
+  const name = `${action} ${repair.id}`;
+  if (underWay.has(name)) return;
+
+  underWay.add(name);
+  const outcome = await useRepairStore.getState()[action](argument);
+  underWay.delete(name);
+
+  const { problem, after, score } = outcome;
+  if (!problem) notify({ repair: after, score, ...toastFor(outcome) });
+  else notifyProblem(problem, { repair, onUndo: problem === "outOfDate" ? undefined : onRetry });
 }
 
-export async function startWork({ id }) {
-  report(await useRepairStore.getState().start(id), t("toast.started"));
-}
+/** A toast's Undo for the change that had this `outcome`. After a failure it is offered again. */
+export const undoOf = (outcome, message) =>
+  function undo() {
+    run("undo", outcome.after, outcome, { toastFor: () => ({ message }), onRetry: undo });
+  };
 
-async function undoReopen(done) {
-  const { id, finalCost, completedAt } = done;
-  const outcome = await useRepairStore.getState().markDone(id, { finalCost, completedAt });
-  // The toast holds the only copy of the cost, so a failure keeps its Undo.
-  report(outcome, t("toast.restored"), { onRetry: () => undoReopen(done) });
-}
+export const start = (repair) =>
+  run("start", repair, repair.id, { toastFor: () => ({ message: t("toast.started") }) });
 
-export async function reopenWork({ id }) {
-  const outcome = await useRepairStore.getState().reopen(id);
-  report(outcome, t("toast.reopened"), { onUndo: () => undoReopen(outcome.before) });
-}
+export const reopen = (repair) =>
+  run("reopen", repair, repair.id, {
+    toastFor: (outcome) => ({
+      message: withCostOf(outcome.before, "toast.reopened"),
+      onUndo: undoOf(outcome, t("toast.restored")),
+    }),
+  });
+
+export const putBack = (repair) =>
+  run("putBack", repair, repair.id, { toastFor: () => ({ message: t("toast.restored") }) });

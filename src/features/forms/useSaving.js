@@ -1,10 +1,27 @@
-import { startTransition, useRef, useState } from "react";
+import { startTransition, useEffect, useRef, useState } from "react";
 
-/** Runs a store action that ends a form or dialog: once, however often it is tapped. */
+import { notifyProblem } from "../toasts/notify";
+
+const IDLE = { isBusy: false, problem: null };
+
+/** Runs a store action for a form or a dialog: once, however often it is tapped. */
 export default function useSaving() {
-  // A ref, because two taps can land before a render. After a success it stays locked.
+  // A ref, because two taps can land before a render. After a success it stays locked until `reset`.
   const isLocked = useRef(false);
-  const [status, setStatus] = useState({ isBusy: false, problem: null });
+  const isMounted = useRef(false);
+  const [status, setStatus] = useState(IDLE);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  function reset(problem = null) {
+    isLocked.current = false;
+    setStatus({ isBusy: false, problem });
+  }
 
   async function run(action, onSaved) {
     if (isLocked.current) return;
@@ -13,13 +30,12 @@ export default function useSaving() {
     startTransition(() => setStatus({ isBusy: true, problem: null }));
 
     const outcome = await action();
-    if (outcome.problem) {
-      isLocked.current = false;
-      setStatus({ isBusy: false, problem: outcome.problem });
-    } else {
-      onSaved?.(outcome);
-    }
+    if (!outcome.problem) onSaved?.(outcome);
+    else if (isMounted.current) reset(outcome.problem);
+    else notifyProblem(outcome.problem);
   }
 
-  return { ...status, run };
+  const clearProblem = () => setStatus((current) => ({ ...current, problem: null }));
+
+  return { ...status, run, reset, clearProblem };
 }

@@ -3,22 +3,29 @@ import { StyleSheet, View } from "react-native";
 
 import RepairFacts from "../../components/Cards/RepairFacts";
 import AppText from "../../components/Common/AppText";
-import IconButton from "../../components/Common/IconButton";
 import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
-import { formatMoney } from "../../rules/money";
 import { layout } from "../../styles/layout";
-import { space } from "../../styles/theme";
+import { color, line, radius, size, space } from "../../styles/theme";
+import { useMarkDone } from "../markDone/useMarkDone";
+import { useCalendar, useMoney } from "../page/screenState";
 
-/** An active repair. With `onMarkDone` it has a check button. */
-function ActiveCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
+function ActiveCard({ repair, showsRoom, onOpen }) {
+  const money = useMoney();
+  const { today } = useCalendar();
+  const markDone = useMarkDone();
+
   return (
     <View style={[layout.card, styles.card]}>
       <Tappable
-        testID={`repair-${repair.id}`}
-        style={[layout.cardPadding, styles.body, onMarkDone && styles.beforeCheck]}
-        onPress={() => onOpen(repair)}
+        testID={`done-${repair.id}`}
+        aria-label={`${t("action.markDone")}: ${repair.title}`}
+        style={styles.check}
+        onPress={() => markDone({ repair })}
       >
+        <View style={styles.circle} />
+      </Tappable>
+      <Tappable testID={`repair-${repair.id}`} style={styles.body} onPress={() => onOpen(repair)}>
         {showsRoom && (
           <AppText kind="caption" tone="faded" style={styles.room}>
             {t(`room.${repair.room}`)}
@@ -30,22 +37,12 @@ function ActiveCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
           </AppText>
           {repair.estimatedCost !== null && (
             <AppText kind="small" tone="faded">
-              {formatMoney(repair.estimatedCost, symbol)}
+              {money.format(repair.estimatedCost)}
             </AppText>
           )}
         </View>
         <RepairFacts repair={repair} today={today} />
       </Tappable>
-      {onMarkDone && (
-        <IconButton
-          testID={`done-${repair.id}`}
-          icon="checkmark"
-          tone="amber"
-          label={`${t("action.markDone")}: ${repair.title}`}
-          style={styles.check}
-          onPress={() => onMarkDone(repair)}
-        />
-      )}
     </View>
   );
 }
@@ -53,9 +50,15 @@ function ActiveCard({ repair, today, symbol, showsRoom, onOpen, onMarkDone }) {
 export default memo(ActiveCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", marginTop: 10 },
-  body: { flex: 1, gap: space.xs },
+  card: { flexDirection: "row", marginBottom: space.sm },
+  check: { justifyContent: "center", paddingLeft: space.lg, paddingRight: space.md },
+  circle: {
+    width: size.check,
+    height: size.check,
+    borderWidth: line.thick,
+    borderColor: color.amber,
+    borderRadius: radius.pill,
+  },
+  body: { flex: 1, gap: space.xs, paddingVertical: space.md, paddingRight: space.lg },
   room: { marginBottom: -space.xs },
-  beforeCheck: { paddingRight: space.sm },
-  check: { marginRight: space.md },
 });

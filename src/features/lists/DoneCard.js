@@ -2,38 +2,47 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/Common/AppText";
+import { shortDayText } from "../../components/Common/dateTexts";
 import Icon from "../../components/Common/Icon";
 import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
-import { formatShortDay, toDay } from "../../rules/dates";
-import { formatMoney } from "../../rules/money";
+import { toDay } from "../../rules/dates";
 import { layout } from "../../styles/layout";
-import { roomIcon, space } from "../../styles/theme";
+import { roomIcon, space, textCap } from "../../styles/theme";
 import EstimateGap from "../costs/EstimateGap";
+import { useCalendar, useMoney } from "../page/screenState";
 
-function DoneCard({ repair, today, symbol, onOpen }) {
+function DoneCard({ repair, noteLine, onOpen }) {
+  const money = useMoney();
+  const { today } = useCalendar();
+
   return (
     <Tappable
       testID={`repair-${repair.id}`}
       style={[layout.card, layout.cardPadding, styles.card]}
       onPress={() => onOpen(repair)}
     >
-      <Icon name={roomIcon[repair.room]} tone="done" size={20} />
+      <Icon name={roomIcon[repair.room]} tone="done" size="small" />
       <View style={layout.fill}>
         <View style={layout.spread}>
           <AppText kind="strong" style={layout.lead}>
             {repair.title}
           </AppText>
-          <AppText kind="strong" style={styles.end}>
-            {formatMoney(repair.finalCost, symbol)}
+          <AppText kind="strong" maxFontSizeMultiplier={textCap.compact} style={layout.trailing}>
+            {money.format(repair.finalCost)}
           </AppText>
         </View>
         <View style={layout.spread}>
           <AppText kind="small" tone="faded">
-            {`${t(`room.${repair.room}`)} · ${formatShortDay(toDay(repair.completedAt), today)}`}
+            {`${t(`room.${repair.room}`)} · ${shortDayText(toDay(repair.completedAt), today)}`}
           </AppText>
-          <EstimateGap repair={repair} symbol={symbol} style={styles.end} />
+          <EstimateGap repair={repair} />
         </View>
+        {noteLine && (
+          <AppText kind="small" tone="amber" numberOfLines={3}>
+            {noteLine}
+          </AppText>
+        )}
       </View>
     </Tappable>
   );
@@ -42,6 +51,5 @@ function DoneCard({ repair, today, symbol, onOpen }) {
 export default memo(DoneCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: space.md, marginTop: 10 },
-  end: { marginLeft: "auto" },
+  card: { flexDirection: "row", alignItems: "center", gap: space.md, marginBottom: space.sm },
 });

@@ -1,6 +1,14 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 
+// A heading that stays in view sits alone in a wrapper that moves. Its place is where its neighbour ends.
+function placeOf(cell) {
+  const wrapper = cell.parentElement;
+  if (wrapper.childElementCount > 1) return cell.offsetTop;
+  const above = wrapper.previousElementSibling;
+  return above.offsetTop + above.offsetHeight;
+}
+
 /**
  * A list's cell for the browser, which reports a change of size but not of place. After rows move,
  * the list would look for its window among stale offsets, miss, and mount every row.
@@ -9,15 +17,19 @@ export default function RemeasuredCell({ onLayout, onFocusCapture, children }) {
   const cell = useRef(null);
   const hasMounted = useRef(false);
 
+  function report() {
+    if (!cell.current?.offsetParent) return;
+    const { offsetWidth: width, offsetHeight: height } = cell.current;
+    onLayout({ nativeEvent: { layout: { x: 0, y: placeOf(cell.current), width, height } } });
+  }
+
   useEffect(() => {
-    const report = (x, y, width, height) =>
-      onLayout({ nativeEvent: { layout: { x, y, width, height } } });
-    if (hasMounted.current) cell.current.measure(report);
+    if (hasMounted.current) setTimeout(report);
     hasMounted.current = true;
   });
 
   return (
-    <View ref={cell} onLayout={onLayout} onFocusCapture={onFocusCapture}>
+    <View ref={cell} onLayout={report} onFocusCapture={onFocusCapture}>
       {children}
     </View>
   );

@@ -1,23 +1,75 @@
-import { useDeferredValue } from "react";
-import { Platform, SectionList } from "react-native";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useDeferredValue, useImperativeHandle, useRef } from "react";
+import { Platform, SectionList, StyleSheet, View } from "react-native";
 
+import ActiveCard from "./ActiveCard";
+import DoneCard from "./DoneCard";
 import RemeasuredCell from "./RemeasuredCell";
+import useJustAdded, { JUST_ADDED } from "./useJustAdded";
+import SectionTitle from "../../components/Common/SectionTitle";
+import { t } from "../../i18n";
+import { isDone } from "../../rules/repair";
 import { firstRows } from "../../rules/sections";
 import { layout } from "../../styles/layout";
+import { space } from "../../styles/theme";
 
-const SCREENFUL = 8;
+const SCREENFUL = 5;
+
+// A section's header and footer are cells too.
+const cellsFor = (sections, rows) => rows + 2 * firstRows(sections, rows).length;
 
 /**
- * Repairs in sections. The first frame draws one screenful, and so does the first frame after
- * `filter` changes. The rest follows, and three screenfuls stay mounted.
+ * Repairs in sections, each headed by the props that `titleOf` gives. The first frame draws only
+ * the `rowsInView`, and so does the first after `filter` changes. The rest follows.
  */
-export default function RepairList({ sections, filter, clearsButton, contentStyle, ...props }) {
-  const isRefiltering = useDeferredValue(filter) !== filter;
+export default function RepairList(props) {
+  const { ref, sections, titleOf, filter, header, showsRoom, noteLineOf, ...others } = props;
+  const { rowsInView = SCREENFUL, clearsButton, contentStyle, ...listProps } = others;
+  const navigation = useNavigation();
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
+
+  const added = useJustAdded(sections, list);
+  const isRefiltering = useDeferredValue(filter) !== filter && added.id === null;
+  const open = useCallback(({ id }) => navigation.navigate("Detail", { id }), [navigation]);
+
+  const { id: addedId, onRowLayout, rowRef } = added;
+  const renderRow = useCallback(
+    ({ item, section }) => {
+      const card = isDone(item) ? (
+        <DoneCard repair={item} noteLine={noteLineOf?.(item)} onOpen={open} />
+      ) : (
+        <ActiveCard
+          repair={item}
+          showsRoom={showsRoom || section.key === JUST_ADDED}
+          onOpen={open}
+        />
+      );
+      if (item.id !== addedId) return card;
+      return (
+        <View ref={rowRef} onLayout={onRowLayout}>
+          {card}
+        </View>
+      );
+    },
+    [showsRoom, noteLineOf, open, addedId, onRowLayout, rowRef],
+  );
 
   return (
     <SectionList
-      sections={isRefiltering ? firstRows(sections, SCREENFUL) : sections}
-      initialNumToRender={SCREENFUL}
+      ref={list}
+      sections={isRefiltering ? firstRows(sections, rowsInView) : added.sections}
+      renderItem={renderRow}
+      renderSectionHeader={({ section }) =>
+        section.key === JUST_ADDED ? (
+          <SectionTitle title={t("list.justAdded")} />
+        ) : (
+          <SectionTitle {...titleOf(section)} />
+        )
+      }
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      initialNumToRender={cellsFor(added.sections, Math.max(rowsInView, added.row + 1))}
       windowSize={3}
       CellRendererComponent={Platform.select({ web: RemeasuredCell })}
       stickySectionHeadersEnabled={false}
@@ -27,7 +79,9 @@ export default function RepairList({ sections, filter, clearsButton, contentStyl
         clearsButton && layout.contentAboveButton,
         contentStyle,
       ]}
-      {...props}
+      {...listProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.md, paddingBottom: space.xs } });

@@ -1,41 +1,75 @@
 import { useRef, useState } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
-import CostHints from "./CostHints";
+import FoldedNote from "./FoldedNote";
 import ScorePreview from "./ScorePreview";
 import AppText from "../../components/Common/AppText";
+import ConfirmDialog from "../../components/Common/ConfirmDialog";
 import Overlay from "../../components/Common/Overlay";
+import FormScroll from "../../components/Forms/FormScroll";
 import { t } from "../../i18n";
-import { completionSchema, completionValues, toCompletion } from "../../rules/forms";
-import { formatMoney } from "../../rules/money";
+import { readChanges, readFields, valuesOf } from "../../rules/formValues";
 import { costToText } from "../../rules/typedCost";
 import { useRepairStore } from "../../store/useRepairStore";
-import { useToday } from "../../store/useToday";
+import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
-import CompletionFields from "../forms/CompletionFields";
+import { undoOf } from "../actions/oneTapActions";
+import LastCost from "../costs/LastCost";
 import FormActions from "../forms/FormActions";
+import { CompletedOnField, FinalCostField } from "../forms/sharedFields";
 import useForm from "../forms/useForm";
-import { notify } from "../toasts/notify";
+import { useMoney } from "../page/screenState";
+import { notify, withCostOf } from "../toasts/notify";
+
+// Android's dialog cannot take the focus, or open the keyboard, until just after it is shown.
+const ANDROID_FOCUS_DELAY_MS = 150;
 
 export default function MarkDoneSheet({ repair, onClose, onDone }) {
-  const today = useToday();
-  // Read once: the sheet should not redraw itself when its own save lands.
-  const [{ repairs, settings, markDone }] = useState(useRepairStore.getState);
-  const symbol = settings.currencySymbol;
+  const money = useMoney();
+  const form = useForm("markDone", () => valuesOf(repair));
+  const [isAsking, setAsking] = useState(false);
   const costInput = useRef(null);
+  const cost = form.bind("finalCost");
+  const changes = readChanges(form.values, form.opened);
 
-  const form = useForm({
-    initialValues: completionValues(repair),
-    schema: completionSchema(today),
-    save: (values) => markDone(repair.id, toCompletion(values, repair, new Date().toISOString())),
-    onSaved: ({ after, score }) => {
-      const message = t("toast.done", { cost: formatMoney(after.finalCost, symbol) });
-      notify({ message, subject: after.title, score });
-      onClose();
-      onDone?.();
-    },
-  });
-  const close = () => !form.isBusy && onClose();
+  function save() {
+    const completion = { ...changes, ...readFields(form.values, ["finalCost"]) };
+    return useRepairStore.getState().markDone(repair.id, completion);
+  }
+
+  function celebrate(outcome) {
+    const { after, score } = outcome;
+    const onUndo = undoOf(outcome, t("toast.undone"));
+    notify({ message: withCostOf(after, "toast.done"), repair: after, score, onUndo });
+    onClose();
+    onDone?.();
+  }
+
+  const submit = () => form.submit(save, celebrate);
+
+  function close() {
+    if (form.isBusy) return;
+    if ("note" in changes) setAsking(true);
+    else onClose();
+  }
+
+  // Not autoFocus: on iOS that leaves the text unselected.
+  function focusCost() {
+    const focus = () => costInput.current?.focus();
+    if (Platform.OS === "android") setTimeout(focus, ANDROID_FOCUS_DELAY_MS);
+    else focus();
+  }
+
+  const hint = (
+    <View style={layout.row}>
+      <AppText kind="small" tone="faded">
+        {repair.estimatedCost === null
+          ? t("cost.noEstimate")
+          : t("cost.estimate", { cost: money.format(repair.estimatedCost) })}
+      </AppText>
+      <LastCost title={repair.title} room={repair.room} onUse={cost.onChange} />
+    </View>
+  );
 
   return (
     <Overlay
@@ -43,10 +77,9 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
       label={t("action.markDone")}
       onClose={close}
       onTapOutside={form.isDirty ? Keyboard.dismiss : close}
-      // Not autoFocus: on iOS that leaves the text unselected.
-      onShow={() => costInput.current.focus()}
+      onShow={focusCost}
     >
-      <ScrollView {...form.scrollProps} contentContainerStyle={styles.content}>
+      <FormScroll {...form.scrollProps} contentContainerStyle={styles.content}>
         <View>
           <AppText kind="small" tone="faded">
             {t(`room.${repair.room}`)}
@@ -55,33 +88,34 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
             {repair.title}
           </AppText>
         </View>
-        <CompletionFields
-          cost={{
-            ...form.bind("finalCost"),
-            hint: <CostHints repair={repair} repairs={repairs} symbol={symbol} />,
-            input: {
-              ref: costInput,
-              placeholder: costToText(repair.estimatedCost ?? 0),
-              onSubmitEditing: form.submit,
-            },
+        <FinalCostField
+          {...cost}
+          hint={hint}
+          input={{
+            ref: costInput,
+            placeholder: costToText(repair.estimatedCost ?? 0),
+            // An iPhone's Done only puts the pad away, so that the day and the note can be reached.
+            onSubmitEditing: Platform.OS === "ios" ? undefined : submit,
           }}
-          day={{ ...form.bind("completedOn"), value: form.values.completedOn ?? today }}
-          symbol={symbol}
-          today={today}
-          weekStart={settings.weekStart}
         />
-        <ScorePreview repair={repair} repairs={repairs} />
-      </ScrollView>
+        <CompletedOnField {...form.bind("completedOn")} />
+        <FoldedNote {...form.bind("note")} />
+        <ScorePreview id={repair.id} />
+      </FormScroll>
       <FormActions
         form={form}
         testID="done-confirm"
         label={t("action.markDone")}
+        onPress={submit}
         onCancel={close}
       />
+      {isAsking && (
+        <ConfirmDialog question="discard" onConfirm={onClose} onCancel={() => setAsking(false)} />
+      )}
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });

@@ -4,15 +4,15 @@ import FloatingButton from "../../components/Common/FloatingButton";
 import ScreenFrame from "../../components/Common/ScreenFrame";
 import CurrentToast from "../toasts/CurrentToast";
 
-/** A screen of the stack, with its back button, the toast and, with `canAdd`, the + button. */
-export default function Page({ canAdd, children, ...frame }) {
+/** A screen of the stack, with its back button and the toast. `adds` is the kind of Add that its + opens. */
+export default function Page({ adds, acceptsToast, children, ...frame }) {
   const navigation = useNavigation();
 
   return (
-    <ScreenFrame onBack={frame.name === "home" ? undefined : navigation.goBack} {...frame}>
+    <ScreenFrame onBack={navigation.goBack} {...frame}>
       {children}
-      <CurrentToast isBesideButton={canAdd} />
-      {canAdd && <FloatingButton onPress={() => navigation.navigate("Form")} />}
+      <CurrentToast accepts={acceptsToast} isBesideButton={Boolean(adds)} />
+      {adds && <FloatingButton onPress={() => navigation.navigate("Form", { kind: adds })} />}
     </ScreenFrame>
   );
 }

@@ -1,13 +1,29 @@
 import { announce } from "../../components/Common/announce";
 import { t } from "../../i18n";
-import { showToast } from "../../store/useToast";
+import { formatMoney } from "../../rules/money";
+import { useRepairStore } from "../../store/useRepairStore";
+import { hideToast, showToast, useToast } from "../../store/useToast";
+
+export const spokenScoreChange = (score) =>
+  t(score.from === null ? "score.spokenFirst" : "score.spokenChange", score);
 
 /** Shows a toast, and has a screen reader say it. */
 export function notify(toast) {
   showToast(toast);
-  const score = toast.score && t("score.spokenChange", toast.score);
-  announce([toast.message, toast.subject, score].filter(Boolean).join(". "));
+  const score = toast.score && spokenScoreChange(toast.score);
+  announce([toast.message, toast.repair?.title, score].filter(Boolean).join(". "));
+}
+
+/** The words under `key`, with the final cost of `repair`. */
+export function withCostOf(repair, key) {
+  const { currencySymbol } = useRepairStore.getState().settings;
+  return t(key, { cost: formatMoney(repair.finalCost, currencySymbol) });
 }
 
 export const notifyProblem = (problem, toast) =>
   notify({ ...toast, message: t(`problem.${problem}`), isError: true });
+
+/** For a success that has no toast of its own to replace the error with. */
+export function clearProblem() {
+  if (useToast.getState().toast?.isError) hideToast();
+}

@@ -17,10 +17,10 @@ export default function EmptyBoard({ repairCount, activeCount, filter }) {
         testID="add-first"
         label={t("board.addFirst")}
         style={styles.add}
-        onPress={() => navigation.navigate("Form")}
+        onPress={() => navigation.navigate("Form", { kind: "todo" })}
       />
     </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ add: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({ add: { paddingHorizontal: space.xl } });

@@ -1,19 +1,58 @@
-import Board from "./Board";
-import HubBar from "./HubBar";
-import useMarkDoneSheet from "../../features/markDone/useMarkDoneSheet";
-import Page from "../../features/page/Page";
-import withSavedState from "../../features/page/withSavedState";
-import { t } from "../../i18n";
+import { useMemo } from "react";
 
-function HomeScreen({ repairs, symbol, today }) {
-  const [sheet, openSheet] = useMarkDoneSheet();
+import EmptyBoard from "./EmptyBoard";
+import HubBar from "./HubBar";
+import ScoreBanner from "./ScoreBanner";
+import Choices, { optionsOf } from "../../components/Forms/Choices";
+import RepairList from "../../features/lists/RepairList";
+import useFilter from "../../features/lists/useFilter";
+import Page from "../../features/page/Page";
+import { useCalendar, useRepairs } from "../../features/page/screenState";
+import { t } from "../../i18n";
+import { BOARD_FILTERS, boardSections } from "../../rules/board";
+import { bestNextStep, inPlanOrder } from "../../rules/plan";
+import { countByStatus } from "../../rules/score";
+import { roomIcon } from "../../styles/theme";
+
+const titleOf = ({ key }) => ({ icon: roomIcon[key], title: t(`room.${key}`) });
+
+export default function HomeScreen() {
+  const repairs = useRepairs();
+  const { today } = useCalendar();
+  const [filter, setFilter] = useFilter("all");
+  const counts = useMemo(() => countByStatus(repairs), [repairs]);
+  const plan = useMemo(() => inPlanOrder(repairs, today), [repairs, today]);
+
+  const header = (
+    <>
+      <ScoreBanner counts={counts} next={bestNextStep(plan)} />
+      {plan.length > 0 && (
+        <Choices
+          isChips
+          name="filter"
+          label={t("board.filter")}
+          value={filter}
+          options={optionsOf(BOARD_FILTERS, (value) => t(`filter.${value}`))}
+          onChange={setFilter}
+        />
+      )}
+    </>
+  );
 
   return (
-    <Page name="home" title={t("board.title")} canAdd footer={<HubBar />}>
-      <Board repairs={repairs} symbol={symbol} today={today} onMarkDone={openSheet} />
-      {sheet}
+    <Page name="home" title={t("board.title")} onBack={null} adds="todo" footer={<HubBar />}>
+      <RepairList
+        testID="board"
+        clearsButton
+        stickySectionHeadersEnabled
+        filter={filter}
+        header={header}
+        sections={boardSections(plan, filter, today)}
+        titleOf={titleOf}
+        ListEmptyComponent={
+          <EmptyBoard repairCount={repairs.length} activeCount={plan.length} filter={filter} />
+        }
+      />
     </Page>
   );
 }
-
-export default withSavedState(HomeScreen);

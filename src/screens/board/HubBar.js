@@ -7,7 +7,7 @@ import Icon from "../../components/Common/Icon";
 import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
-import { space } from "../../styles/theme";
+import { space, textCap } from "../../styles/theme";
 
 const DESTINATIONS = [
   { name: "plan", route: "Plan", icon: "calendar-outline" },
@@ -30,7 +30,7 @@ function HubBar() {
           onPress={() => navigation.navigate(route)}
         >
           <Icon name={icon} />
-          <AppText kind="captionStrong" maxFontSizeMultiplier={1.5}>
+          <AppText kind="captionStrong" maxFontSizeMultiplier={textCap.compact}>
             {t(`hub.${name}`)}
           </AppText>
         </Tappable>
@@ -43,5 +43,5 @@ export default memo(HubBar);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", gap: space.xs },
-  button: { alignItems: "center", gap: 2, paddingTop: 10, paddingBottom: space.sm },
+  button: { alignItems: "center", gap: space.xxs, paddingVertical: space.sm },
 });

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import NextLink from "./NextLink";
 import ScoreRing from "./ScoreRing";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
@@ -8,37 +9,45 @@ import Stat from "../../components/Common/Stat";
 import { t } from "../../i18n";
 import { STATUSES } from "../../rules/repair";
 import { scoreOf } from "../../rules/score";
-import { layout, useHasLargeText } from "../../styles/layout";
-import { space } from "../../styles/theme";
+import { layout, useHasLargeText, useIsShortScreen } from "../../styles/layout";
+import { size, space, textCap } from "../../styles/theme";
 
-function ScoreBanner({ counts }) {
+function ScoreBanner({ counts, next }) {
   const hasLargeText = useHasLargeText();
+  const isShort = useIsShortScreen();
   const score = scoreOf(counts);
 
   return (
-    <Banner style={styles.banner}>
-      <View
-        accessible
-        role="img"
-        aria-label={score === null ? t("score.spokenNone") : t("score.spoken", { score })}
-        style={styles.gauge}
-      >
-        <ScoreRing fill={(score ?? 0) / 100} />
-        <AppText testID="score" kind="figure" maxFontSizeMultiplier={2}>
-          {score ?? t("none")}
-        </AppText>
+    <Banner style={[isShort && styles.short, next && styles.withLink]}>
+      <View style={[layout.row, styles.figures]}>
+        <View
+          accessible
+          role="img"
+          aria-label={score === null ? t("score.spokenNone") : t("score.spoken", { score })}
+          style={[styles.gauge, isShort && styles.smallGauge]}
+        >
+          <ScoreRing fill={(score ?? 0) / 100} />
+          <AppText
+            testID="score"
+            kind={isShort ? "title" : "figure"}
+            maxFontSizeMultiplier={textCap.score}
+          >
+            {score ?? t("none")}
+          </AppText>
+        </View>
+        <View style={[layout.equalWidth, hasLargeText && styles.below]}>
+          <AppText kind={isShort ? "smallStrong" : "strong"}>{t("score.name")}</AppText>
+          {STATUSES.map((status) => (
+            <Stat
+              key={status}
+              testID={`count-${status}`}
+              label={t(`status.${status}`)}
+              value={counts[status]}
+            />
+          ))}
+        </View>
       </View>
-      <View style={[layout.equalWidth, styles.counts, hasLargeText && styles.below]}>
-        <AppText kind="strong">{t("score.name")}</AppText>
-        {STATUSES.map((status) => (
-          <Stat
-            key={status}
-            testID={`count-${status}`}
-            label={t(`status.${status}`)}
-            value={counts[status]}
-          />
-        ))}
-      </View>
+      {next && <NextLink repair={next} />}
     </Banner>
   );
 }
@@ -46,15 +55,18 @@ function ScoreBanner({ counts }) {
 export default memo(ScoreBanner);
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    flexWrap: "wrap",
+  short: { gap: space.sm, paddingTop: space.md },
+  withLink: { paddingBottom: 0 },
+  figures: { justifyContent: "center", columnGap: space.gutter },
+  // Least sizes and padding, so that the ring grows with the number's text size.
+  gauge: {
+    minWidth: size.ring,
+    minHeight: size.ring,
     alignItems: "center",
     justifyContent: "center",
-    columnGap: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xl,
   },
-  // Padding, not a fixed size, so that the ring grows with the number's text size.
-  gauge: { minWidth: 126, alignItems: "center", paddingHorizontal: space.lg, paddingVertical: 39 },
-  counts: { gap: space.xs },
+  smallGauge: { minWidth: size.smallRing, minHeight: size.smallRing },
   below: { flexBasis: "100%" },
 });

@@ -4,9 +4,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import { ARC, arcAt, TRACK, VIEW_BOX } from "./ringShape";
 import SweepingArc from "./SweepingArc";
-
-// Long enough for the sheet, or the screen that covered Home, to get out of the way.
-const SWEEP_DELAY_MS = 250;
+import { motion } from "../../styles/theme";
 
 /** Still until its fill first changes, which keeps the animation library out of launch. */
 export default function ScoreRing({ fill }) {
@@ -17,7 +15,7 @@ export default function ScoreRing({ fill }) {
     let isCurrent = true;
     AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
       const move = () => isCurrent && setArc({ from: isReduced ? null : arc.to, to: fill });
-      setTimeout(move, isReduced ? 0 : SWEEP_DELAY_MS);
+      setTimeout(move, isReduced ? 0 : motion.sweepDelay);
     });
     return () => {
       isCurrent = false;

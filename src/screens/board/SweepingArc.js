@@ -8,8 +8,8 @@ import {
 import { Circle } from "react-native-svg";
 
 import { ARC, arcAt } from "./ringShape";
+import { motion } from "../../styles/theme";
 
-const SWEEP_MS = 700;
 const AnimatedCircle = createAnimatedComponent(Circle);
 
 export default function SweepingArc({ from, to }) {
@@ -18,7 +18,7 @@ export default function SweepingArc({ from, to }) {
   const animatedProps = useAnimatedProps(() => arcAt(fill.get()), [fill]);
 
   useEffect(() => {
-    fill.set(withTiming(to, { duration: SWEEP_MS }));
+    fill.set(withTiming(to, { duration: motion.sweep }));
   }, [fill, to]);
 
   return <AnimatedCircle {...ARC} animatedProps={animatedProps} />;

@@ -1,10 +1,10 @@
-import { color } from "../../styles/theme";
+import { color, line } from "../../styles/theme";
 
 const RADIUS = 45;
 const LENGTH = 2 * Math.PI * RADIUS;
 
 export const VIEW_BOX = "-50 -50 100 100";
-export const TRACK = { r: RADIUS, fill: "none", strokeWidth: 9, stroke: color.surface };
+export const TRACK = { r: RADIUS, fill: "none", strokeWidth: line.ring, stroke: color.surface };
 export const ARC = {
   ...TRACK,
   testID: "ring",

@@ -6,18 +6,27 @@ import Button from "../../components/Common/Button";
 import ButtonRow from "../../components/Common/ButtonRow";
 import EmptyState from "../../components/Common/EmptyState";
 import DeleteButton from "../../features/actions/DeleteButton";
-import { reopenWork, startWork } from "../../features/actions/oneTapActions";
-import useMarkDoneSheet from "../../features/markDone/useMarkDoneSheet";
+import { reopen, start } from "../../features/actions/oneTapActions";
+import { useMarkDone } from "../../features/markDone/useMarkDone";
 import Page from "../../features/page/Page";
-import withSavedState from "../../features/page/withSavedState";
+import { useRepairs } from "../../features/page/screenState";
+import { suitsRepair } from "../../features/toasts/CurrentToast";
 import { t } from "../../i18n";
+import { editKindOf } from "../../rules/formValues";
 import { isDone } from "../../rules/repair";
+import { timesDone } from "../../rules/sameJob";
 import { layout } from "../../styles/layout";
 
-function DetailScreen({ navigation, route, repairs, symbol, today }) {
-  const [sheet, openSheet] = useMarkDoneSheet(navigation.goBack);
-  const repair = repairs.find(({ id }) => id === route.params.id);
-  const page = { name: "detail", title: t("detail.title") };
+export default function DetailScreen({ navigation, route }) {
+  const { id } = route.params;
+  const markDone = useMarkDone();
+  const repairs = useRepairs();
+  const repair = repairs.find((other) => other.id === id);
+  const page = {
+    name: "detail",
+    title: t("detail.title"),
+    acceptsToast: (toast) => suitsRepair(toast, id),
+  };
 
   if (!repair) {
     return (
@@ -27,46 +36,55 @@ function DetailScreen({ navigation, route, repairs, symbol, today }) {
     );
   }
 
-  const moves = (
+  function doAgain() {
+    const [latest = repair] = timesDone(repairs, repair);
+    navigation.navigate("Form", { kind: "todo", repeats: latest.id });
+  }
+
+  const footer = (
     <ActionBar>
       {repair.status === "open" && (
         <Button
           testID="start"
           kind="plain"
           label={t("action.start")}
-          onPress={() => startWork(repair)}
+          onPress={() => start(repair)}
         />
       )}
       {isDone(repair) ? (
-        <Button
-          testID="reopen"
-          kind="plain"
-          label={t("action.reopen")}
-          onPress={() => reopenWork(repair)}
-        />
+        <Button testID="do-again" label={t("action.doAgain")} onPress={doAgain} />
       ) : (
-        <Button testID="mark-done" label={t("action.markDone")} onPress={() => openSheet(repair)} />
+        <Button
+          testID="mark-done"
+          label={t("action.markDone")}
+          onPress={() => markDone({ repair, onDone: navigation.goBack })}
+        />
       )}
     </ActionBar>
   );
 
   return (
-    <Page {...page} footer={moves}>
-      <ScrollView contentContainerStyle={[layout.content, layout.stack]}>
-        <RepairRecord repair={repair} symbol={symbol} today={today} />
+    <Page {...page} footer={footer}>
+      <ScrollView key={id} contentContainerStyle={[layout.content, layout.stack]}>
+        <RepairRecord repair={repair} />
         <ButtonRow>
           <Button
             testID="edit"
             kind="plain"
             label={t("action.edit")}
-            onPress={() => navigation.navigate("Form", { id: repair.id })}
+            onPress={() => navigation.navigate("Form", { kind: editKindOf(repair), id })}
           />
-          <DeleteButton repair={repair} onDeleted={navigation.goBack} />
+          {isDone(repair) && (
+            <Button
+              testID="reopen"
+              kind="plain"
+              label={t("action.reopen")}
+              onPress={() => reopen(repair)}
+            />
+          )}
+          <DeleteButton repair={repair} />
         </ButtonRow>
       </ScrollView>
-      {sheet}
     </Page>
   );
 }
-
-export default withSavedState(DetailScreen);

@@ -1,67 +1,72 @@
-import { StyleSheet, View } from "react-native";
-
+import PastCosts from "./PastCosts";
+import PutBackOffer from "./PutBackOffer";
+import RecordCard from "./RecordCard";
 import RepairHeadline from "../../components/Cards/RepairHeadline";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
+import { dateText } from "../../components/Common/dateTexts";
 import Stat from "../../components/Common/Stat";
 import EstimateGap from "../../features/costs/EstimateGap";
+import { useCalendar, useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
-import { formatDate } from "../../rules/dates";
-import { formatMoney } from "../../rules/money";
+import { isBackdated } from "../../rules/dates";
 import { isDone, isOverdue } from "../../rules/repair";
-import { layout } from "../../styles/layout";
-import { space } from "../../styles/theme";
 
-const TIMESTAMPS = ["createdAt", "startedAt", "completedAt"];
+const dateOrNone = (date, pattern) => (date === null ? t("none") : dateText(date, pattern));
 
 /** Every field and timestamp of a repair. */
-export default function RepairRecord({ repair, symbol, today }) {
-  const money = (amount) => (amount === null ? t("none") : formatMoney(amount, symbol));
-  const date = (value, pattern) => (value === null ? t("none") : formatDate(value, pattern));
-  const card = [layout.card, layout.cardPadding, styles.card];
+export default function RepairRecord({ repair }) {
+  const money = useMoney();
+  const { today } = useCalendar();
+  const timestamp = (field, pattern = "moment") => (
+    <Stat
+      kind="smallStrong"
+      label={t(`timestamp.${field}`)}
+      value={dateOrNone(repair[field], pattern)}
+    />
+  );
 
   return (
     <>
       <Banner>
         <RepairHeadline lead={t(`room.${repair.room}`)} repair={repair} today={today} />
       </Banner>
-      <View style={card}>
+      <PutBackOffer repair={repair} />
+      <RecordCard>
         {isDone(repair) && (
-          <View>
-            <Stat kind="section" label={t("detail.finalCost")} value={money(repair.finalCost)} />
-            <EstimateGap repair={repair} symbol={symbol} style={styles.gap} />
-          </View>
+          <>
+            <Stat
+              kind="section"
+              label={t("detail.finalCost")}
+              value={money.format(repair.finalCost)}
+            />
+            <EstimateGap repair={repair} />
+          </>
         )}
-        <Stat label={t("detail.estimate")} value={money(repair.estimatedCost)} />
+        <Stat
+          label={t("detail.estimate")}
+          value={repair.estimatedCost === null ? t("none") : money.format(repair.estimatedCost)}
+        />
         <Stat
           label={t("form.due")}
           tone={isOverdue(repair, today) ? "alert" : "ink"}
-          value={date(repair.dueDate, t("format.day"))}
+          value={dateOrNone(repair.dueDate, "day")}
         />
-      </View>
+      </RecordCard>
       {repair.note !== "" && (
-        <View style={card}>
+        <RecordCard>
           <AppText kind="small" tone="faded">
             {t("form.note")}
           </AppText>
           <AppText selectable>{repair.note}</AppText>
-        </View>
+        </RecordCard>
       )}
-      <View style={card}>
-        {TIMESTAMPS.map((field) => (
-          <Stat
-            key={field}
-            kind="smallStrong"
-            label={t(`timestamp.${field}`)}
-            value={date(repair[field], t("format.moment"))}
-          />
-        ))}
-      </View>
+      <PastCosts repair={repair} />
+      <RecordCard>
+        {timestamp("createdAt")}
+        {timestamp("startedAt")}
+        {timestamp("completedAt", isDone(repair) && isBackdated(repair) ? "date" : "moment")}
+      </RecordCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  gap: { alignSelf: "flex-end" },
-});

@@ -1,54 +1,105 @@
-import ChoiceField from "../../components/Forms/ChoiceField";
+import Button from "../../components/Common/Button";
+import ButtonRow from "../../components/Common/ButtonRow";
+import Choices, { optionsOf } from "../../components/Forms/Choices";
 import DateField from "../../components/Forms/DateField";
+import Field from "../../components/Forms/Field";
 import PickerField from "../../components/Forms/PickerField";
 import TextField from "../../components/Forms/TextField";
+import {
+  CompletedOnField,
+  COST_INPUT,
+  FinalCostField,
+  NoteField,
+} from "../../features/forms/sharedFields";
+import { useCalendar, useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
+import { quickDueDays } from "../../rules/dates";
+import { FIELDS } from "../../rules/formValues";
 import { PRIORITIES, ROOMS } from "../../rules/repair";
 
-/** The fields that every repair has. `children` go under the title. */
-export default function RepairFields({ bind, symbol, today, weekStart, children }) {
-  const rooms = ROOMS.map((value) => ({ value, label: t(`room.${value}`) }));
-
+function TitleField({ input, ...field }) {
   return (
-    <>
-      <TextField
-        {...bind("title")}
-        name="title"
-        label={t("form.title")}
-        input={{ autoFocus: true, placeholder: t("form.titleHint"), enterKeyHint: "done" }}
-      />
-      {children}
-      <PickerField
-        {...bind("room")}
-        name="room"
-        label={t("form.room")}
-        options={[{ value: "", label: t("form.roomHint") }, ...rooms]}
-      />
-      <ChoiceField
-        {...bind("priority")}
-        name="priority"
-        label={t("form.priority")}
-        options={PRIORITIES.map((value) => ({ value, label: t(`priority.${value}`) }))}
-      />
-      <TextField
-        {...bind("estimate")}
-        name="estimate"
-        label={t("form.estimate", { symbol })}
-        input={{ inputMode: "decimal", placeholder: t("form.optional") }}
-      />
-      <DateField
-        {...bind("due")}
-        name="due"
-        label={t("form.due")}
-        isOptional
-        limits={{ today, weekStart }}
-      />
-      <TextField
-        {...bind("note")}
-        name="note"
-        label={t("form.note")}
-        input={{ multiline: true, placeholder: t("form.noteHint") }}
-      />
-    </>
+    <TextField
+      {...field}
+      name="title"
+      label={t("form.title")}
+      input={{ placeholder: t("form.titleHint"), enterKeyHint: "done", ...input }}
+    />
   );
+}
+
+function RoomField(field) {
+  const rooms = optionsOf(ROOMS, (room) => t(`room.${room}`));
+  return (
+    <PickerField
+      {...field}
+      name="room"
+      label={t("form.room")}
+      options={[{ value: "", label: t("form.roomHint") }, ...rooms]}
+    />
+  );
+}
+
+function PriorityField({ value, onChange }) {
+  const field = { name: "priority", label: t("form.priority") };
+  const options = optionsOf(PRIORITIES, (priority) => t(`priority.${priority}`));
+  return (
+    <Field {...field}>
+      <Choices {...field} value={value} options={options} onChange={onChange} />
+    </Field>
+  );
+}
+
+function EstimateField(field) {
+  const { symbol } = useMoney();
+  return (
+    <TextField
+      {...field}
+      name="estimate"
+      label={t("form.estimate", { symbol })}
+      input={{ ...COST_INPUT, placeholder: t("form.optional") }}
+    />
+  );
+}
+
+function DueField(field) {
+  const calendar = useCalendar();
+  const shortcuts = Object.entries(quickDueDays(calendar.today)).map(([name, day]) => (
+    <Button
+      key={name}
+      testID={`due-${name}`}
+      kind="chip"
+      label={t(`quickDue.${name}`)}
+      onPress={() => field.onChange(day)}
+    />
+  ));
+  return (
+    <DateField
+      {...field}
+      name="due"
+      label={t("form.due")}
+      isOptional
+      calendar={calendar}
+      hint={<ButtonRow>{shortcuts}</ButtonRow>}
+    />
+  );
+}
+
+const COMPONENTS = {
+  title: TitleField,
+  room: RoomField,
+  priority: PriorityField,
+  estimate: EstimateField,
+  due: DueField,
+  note: NoteField,
+  finalCost: FinalCostField,
+  completedOn: CompletedOnField,
+};
+
+/** The fields of a `kind` of form. `extras` has more props for some of them, by name. */
+export default function RepairFields({ kind, form, extras }) {
+  return FIELDS[kind].map((name) => {
+    const Component = COMPONENTS[name];
+    return <Component key={name} {...form.bind(name)} {...extras?.[name]} />;
+  });
 }

@@ -1,51 +1,57 @@
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/Common/AppText";
+import { dateText } from "../../components/Common/dateTexts";
+import { useCalendar, useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
-import { formatDate } from "../../rules/dates";
-import { formatMoney } from "../../rules/money";
+import { ALL_TIME, spendingByMonth } from "../../rules/history";
 import { layout } from "../../styles/layout";
-import { color, space } from "../../styles/theme";
+import { color, line, radius, size, space, textCap } from "../../styles/theme";
 
-const TALLEST = 52;
-const EMPTY = 2;
-// So that a month with a little spending never looks like one with none.
-const SHORTEST = 6;
+/** Twelve months of spending, unless there was none. */
+export default function MonthBars({ months, period }) {
+  const money = useMoney();
+  const { today } = useCalendar();
+  const bars = spendingByMonth(months, period, today);
+  const highest = Math.max(...bars.map(({ spent }) => spent));
+  if (highest === 0) return null;
 
-export default function MonthBars({ year, symbol }) {
-  const highest = Math.max(...year.map(({ spent }) => spent));
+  // A month with a little spending never looks like one with none.
   const heightOf = (spent) =>
-    spent === 0 ? EMPTY : Math.max(SHORTEST, (TALLEST * spent) / highest);
+    spent === 0 ? line.thick : Math.max(size.bar, (size.chart * spent) / highest);
 
   return (
-    <View style={styles.chart}>
+    <View testID="month-bars" style={styles.chart}>
       <View style={layout.spread}>
         <AppText kind="small" tone="faded">
-          {t("history.lastTwelve")}
+          {t(period === ALL_TIME ? "history.lastTwelve" : "history.byMonth")}
         </AppText>
         <AppText kind="small" tone="faded">
-          {t("history.highest", { cost: formatMoney(highest, symbol) })}
+          {t("history.highest", { cost: money.format(highest) })}
         </AppText>
       </View>
       <View style={styles.bars}>
-        {year.map(({ month, spent }) => {
-          const name = formatDate(month, t("format.month"));
-          const isCurrent = month === year.at(-1).month;
+        {bars.map(({ month, spent }) => {
+          const name = dateText(month, "month");
           return (
             <View
               key={month}
               accessible
               role="img"
-              aria-label={`${name}: ${formatMoney(spent, symbol)}`}
+              aria-label={`${name}: ${money.format(spent)}`}
               style={layout.fill}
             >
               <View
-                style={[styles.bar, isCurrent && styles.current, { height: heightOf(spent) }]}
+                style={[
+                  styles.bar,
+                  today.startsWith(month) && styles.current,
+                  { height: heightOf(spent) },
+                ]}
               />
               <AppText
                 kind="caption"
                 tone="faded"
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={textCap.compact}
                 style={styles.initial}
               >
                 {name[0]}
@@ -59,9 +65,9 @@ export default function MonthBars({ year, symbol }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: space.sm },
+  chart: { gap: space.xs },
   bars: { flexDirection: "row", alignItems: "flex-end" },
-  bar: { marginHorizontal: 3, marginBottom: 2, borderRadius: 6, backgroundColor: color.ember },
+  bar: { margin: space.xxs, borderRadius: radius.bar, backgroundColor: color.ember },
   current: { backgroundColor: color.amber },
   initial: { textAlign: "center" },
 });

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
 
 /** Scrolls the banner away when a phone's keyboard opens, to leave room for the matches. */
@@ -8,14 +9,21 @@ export default function useKeyboardLift() {
   const [isLifted, setLifted] = useState(false);
   const { height } = useWindowDimensions();
 
-  useEffect(() => {
-    const shown = Keyboard.addListener("keyboardDidShow", () => {
-      setLifted(true);
-      list.current.getScrollResponder().scrollTo({ y: bannerHeight.current });
-    });
-    const hidden = Keyboard.addListener("keyboardDidHide", () => setLifted(false));
-    return () => [shown, hidden].forEach((listener) => listener.remove());
-  }, []);
+  // Only while in view: History stays mounted under a form and its keyboard.
+  useFocusEffect(
+    useCallback(() => {
+      const shown = Keyboard.addListener("keyboardDidShow", () => {
+        setLifted(true);
+        list.current.getScrollResponder().scrollTo({ y: bannerHeight.current });
+      });
+      const hidden = Keyboard.addListener("keyboardDidHide", () => setLifted(false));
+      return () => {
+        shown.remove();
+        hidden.remove();
+        setLifted(false);
+      };
+    }, []),
+  );
 
   return {
     onBannerLayout: ({ nativeEvent }) => (bannerHeight.current = nativeEvent.layout.height),

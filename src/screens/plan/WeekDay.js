@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/Common/AppText";
+import { dateText } from "../../components/Common/dateTexts";
 import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
-import { formatDate } from "../../rules/dates";
 import { layout, useHasLargeText } from "../../styles/layout";
-import { color, radius, space } from "../../styles/theme";
+import { color, line, radius, space } from "../../styles/theme";
 
 /** The button's words are all in its spoken label, for voice control. "Mon" would not be. */
 export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
@@ -13,19 +13,19 @@ export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
   const tone = (usual) => (isChosen ? "onAmber" : usual);
 
   const count = (name, activeTone) => (
-    <AppText kind="caption" tone={tone(counts[name] ? activeTone : "faded")} style={styles.count}>
+    <AppText kind="count" tone={tone(counts[name] ? activeTone : "faded")} style={styles.centred}>
       {counts.due + counts.done > 0 ? t(`plan.count.${name}`, counts) : "·"}
     </AppText>
   );
 
   return (
     <View style={[layout.equalWidth, styles.column, hasLargeText && styles.wide]}>
-      <AppText aria-hidden kind="caption" tone={isToday ? "amber" : "faded"} style={styles.weekday}>
-        {formatDate(day, "EEE")}
+      <AppText aria-hidden kind="caption" tone={isToday ? "amber" : "faded"} style={styles.centred}>
+        {dateText(day, "weekday")}
       </AppText>
       <Tappable
         testID={`day-${day}`}
-        aria-label={t("plan.spokenDay", { ...counts, day: formatDate(day, t("format.spokenDay")) })}
+        aria-label={t("plan.spokenDay", { ...counts, day: dateText(day, "spokenDay") })}
         // The browser and the phones each have their own words for these two states.
         aria-pressed={isChosen}
         accessibilityState={{ selected: isChosen }}
@@ -35,7 +35,7 @@ export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
         onPress={onPress}
       >
         <AppText kind="strong" tone={tone("ink")}>
-          {formatDate(day, "d")}
+          {dateText(day, "dayOfMonth")}
         </AppText>
         {count("due", "amber")}
         {count("done", "done")}
@@ -47,17 +47,16 @@ export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
 const styles = StyleSheet.create({
   column: { gap: space.xs },
   wide: { flexBasis: "22%" },
-  weekday: { textAlign: "center" },
+  centred: { textAlign: "center" },
   button: {
     flexGrow: 1,
     alignItems: "center",
     paddingVertical: space.sm,
-    borderWidth: 1,
+    borderWidth: line.thin,
     borderColor: color.raised,
-    borderRadius: radius.control - space.xs,
+    borderRadius: radius.inner,
     backgroundColor: color.raised,
   },
   today: { borderColor: color.amber },
   chosen: { borderColor: color.amber, backgroundColor: color.amber },
-  count: { textAlign: "center", letterSpacing: -0.3 },
 });

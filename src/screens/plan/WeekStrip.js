@@ -1,9 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
 import WeekDay from "./WeekDay";
+import { useCalendar } from "../../features/page/screenState";
 import { t } from "../../i18n";
+import { space } from "../../styles/theme";
 
-export default function WeekStrip({ rhythm, today, chosenDay, onChoose }) {
+export default function WeekStrip({ rhythm, chosenDay, onChoose }) {
+  const { today } = useCalendar();
+
   return (
     <View role="group" aria-label={t("plan.rhythm")} style={styles.strip}>
       {rhythm.map(({ day, due, done }) => (
@@ -20,4 +24,6 @@ export default function WeekStrip({ rhythm, today, chosenDay, onChoose }) {
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexDirection: "row", flexWrap: "wrap", gap: 2 } });
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", flexWrap: "wrap", gap: space.xxs },
+});

@@ -12,7 +12,7 @@ export default function Notice({ name, title, headline, paragraphs, children }) 
     <ScreenFrame name={name} title={title}>
       <ScrollView contentContainerStyle={[layout.content, layout.stack]}>
         <Banner>
-          <Icon name="construct" tone="amber" size={28} />
+          <Icon name="construct" tone="amber" size="large" />
           <AppText kind="section" role="heading" aria-level={2}>
             {headline}
           </AppText>

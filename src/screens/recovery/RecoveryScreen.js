@@ -8,18 +8,37 @@ import useSaving from "../../features/forms/useSaving";
 import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
 
-export default function RecoveryScreen({ fault: { kind, readable, hasBackup } }) {
-  const open = useRepairStore((state) => state.open);
-  const recover = useRepairStore((state) => state.recover);
+/** The question to ask before a choice, or null where it loses nothing that could still be had. */
+function questionFor({ kind, readable, backup }, { keepReadable }) {
+  if (keepReadable) return backup === "failed" ? "loseDamaged" : null;
+  if (readable.length > 0) return "loseReadable";
+  if (kind === "newer") return "loseNewer";
+  return backup === "failed" ? "loseAll" : null;
+}
+
+function tallyOf({ readable, lost, isLostExact }) {
+  const kept = t("recovery.readable", { count: readable.length });
+  if (lost === 0 && !isLostExact) return `${kept} ${t("recovery.lostUnknown")}`;
+  return `${kept} ${t(isLostExact ? "recovery.lost" : "recovery.lostAtLeast", { count: lost })}`;
+}
+
+export default function RecoveryScreen({ fault }) {
+  const { kind, readable, backup } = fault;
+  const { open, recover } = useRepairStore.getState();
   const saving = useSaving();
   const [unconfirmed, setUnconfirmed] = useState(null);
   const [hasRetried, setRetried] = useState(false);
 
   const apply = (choice) => saving.run(() => recover(choice));
-  const choose = hasBackup ? apply : setUnconfirmed;
+
+  function ask(choice) {
+    saving.clearProblem();
+    setUnconfirmed(choice);
+  }
+
+  const choose = (choice) => (questionFor(fault, choice) ? ask(choice) : apply(choice));
 
   async function retry() {
-    setRetried(false);
     await open();
     setRetried(true);
   }
@@ -30,21 +49,18 @@ export default function RecoveryScreen({ fault: { kind, readable, hasBackup } })
       title={t("recovery.title")}
       headline={t(`recovery.headline.${kind}`)}
       paragraphs={[
+        kind === "damaged" && tallyOf(fault),
         t(`recovery.advice.${kind}`),
-        t(hasBackup ? "recovery.backedUp" : "recovery.noBackup"),
-      ]}
+        backup !== "needless" && t(`recovery.backup.${backup}`),
+      ].filter(Boolean)}
     >
-      {!unconfirmed && <ErrorText testID="error-save" problem={saving.problem} />}
-      {!hasBackup && (
-        <>
-          <ErrorText problem={hasRetried && "stillFaulty"} />
-          <Button testID="try-again" label={t("action.tryAgain")} onPress={retry} />
-        </>
+      {backup === "failed" && (
+        <Button testID="try-again" label={t("action.tryAgain")} onPress={retry} />
       )}
       {readable.length > 0 && (
         <Button
           testID="keep-readable"
-          kind={hasBackup ? "main" : "plain"}
+          kind={backup === "failed" ? "plain" : "main"}
           label={t("recovery.keep", { count: readable.length })}
           onPress={() => choose({ keepReadable: true })}
         />
@@ -55,12 +71,16 @@ export default function RecoveryScreen({ fault: { kind, readable, hasBackup } })
         label={t("recovery.startFresh")}
         onPress={() => choose({ keepReadable: false })}
       />
+      {/* Under the buttons, so that a message moves none of them. */}
+      {!unconfirmed && <ErrorText testID="error-save" problem={saving.problem} />}
+      <ErrorText problem={hasRetried && backup === "failed" && "stillFaulty"} />
       {unconfirmed && (
         <ConfirmDialog
-          question={unconfirmed.keepReadable ? "loseDamaged" : "loseAll"}
+          question={questionFor(fault, unconfirmed)}
+          values={{ count: readable.length }}
           saving={saving}
           onConfirm={() => apply(unconfirmed)}
-          onCancel={() => setUnconfirmed(null)}
+          onCancel={() => ask(null)}
         />
       )}
     </Notice>

@@ -11,8 +11,8 @@ export default function CareTips({ room }) {
     <View style={[layout.card, layout.cardPadding, layout.stack, styles.card]}>
       {t(`tips.${room}`, { returnObjects: true }).map((tip) => (
         <View key={tip} style={styles.tip}>
-          <Icon name="bulb-outline" tone="amber" size={18} />
-          <AppText testID="care-tip" kind="small" style={styles.words}>
+          <Icon name="bulb-outline" tone="amber" size="small" />
+          <AppText testID="care-tip" kind="small" style={styles.text}>
             {tip}
           </AppText>
         </View>
@@ -22,7 +22,7 @@ export default function CareTips({ room }) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: 10 },
+  card: { marginBottom: space.sm },
   tip: { flexDirection: "row", gap: space.md },
-  words: { flex: 1, minWidth: 0 },
+  text: { flex: 1, minWidth: 0 },
 });

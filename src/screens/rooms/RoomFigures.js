@@ -1,13 +1,14 @@
 import Stat from "../../components/Common/Stat";
+import { useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
-import { formatMoney } from "../../rules/money";
 
-export default function RoomFigures({ summary, symbol }) {
+export default function RoomFigures({ summary }) {
+  const money = useMoney();
   const figures = {
     open: summary.openCount,
     complete: summary.completion === null ? t("none") : `${summary.completion}%`,
-    estimate: formatMoney(summary.estimated, symbol),
-    spent: formatMoney(summary.spent, symbol),
+    estimate: money.format(summary.estimated),
+    spent: money.format(summary.spent),
   };
 
   return Object.entries(figures).map(([name, value]) => (

@@ -5,19 +5,18 @@ import RoomFigures from "./RoomFigures";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Button from "../../components/Common/Button";
-import SectionTitle from "../../components/Common/SectionTitle";
 import RepairList from "../../features/lists/RepairList";
-import useRepairRow from "../../features/lists/useRepairRow";
 import Page from "../../features/page/Page";
-import withSavedState from "../../features/page/withSavedState";
+import { useCalendar, useRepairs } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { inHistoryOrder } from "../../rules/history";
 import { inPlanOrder } from "../../rules/plan";
 import { inRoom, summarizeRoom } from "../../rules/rooms";
 import { roomStateTone } from "../../styles/theme";
 
-function RoomScreen({ navigation, route, repairs, symbol, today }) {
-  const renderRow = useRepairRow({ today, symbol });
+export default function RoomScreen({ navigation, route }) {
+  const repairs = useRepairs();
+  const { today } = useCalendar();
   const { room } = route.params;
   const own = inRoom(repairs, room);
   const summary = summarizeRoom(own, today);
@@ -33,22 +32,19 @@ function RoomScreen({ navigation, route, repairs, symbol, today }) {
     <Page name="room" title={t(`room.${room}`)}>
       <RepairList
         sections={sections}
-        renderItem={renderRow}
-        renderSectionHeader={({ section }) => (
-          <SectionTitle title={t(`rooms.section.${section.key}`)} />
-        )}
-        ListHeaderComponent={
+        titleOf={({ key }) => ({ title: t(`rooms.section.${key}`) })}
+        header={
           <Banner>
             <AppText kind="title" tone={roomStateTone[summary.state]}>
               {t(`roomState.${summary.state}`)}
             </AppText>
             <View>
-              <RoomFigures summary={summary} symbol={symbol} />
+              <RoomFigures summary={summary} />
             </View>
             <Button
               testID="add-here"
               label={t("rooms.addHere")}
-              onPress={() => navigation.navigate("Form", { room })}
+              onPress={() => navigation.navigate("Form", { kind: "todo", room })}
             />
           </Banner>
         }
@@ -56,5 +52,3 @@ function RoomScreen({ navigation, route, repairs, symbol, today }) {
     </Page>
   );
 }
-
-export default withSavedState(RoomScreen);

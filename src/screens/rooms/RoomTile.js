@@ -8,7 +8,7 @@ import { t } from "../../i18n";
 import { layout, useHasLargeText } from "../../styles/layout";
 import { roomIcon, roomStateTone, space } from "../../styles/theme";
 
-export default function RoomTile({ room, summary, symbol, onPress }) {
+export default function RoomTile({ room, summary, onPress }) {
   const hasLargeText = useHasLargeText();
 
   return (
@@ -22,13 +22,13 @@ export default function RoomTile({ room, summary, symbol, onPress }) {
       <AppText kind="small" tone={roomStateTone[summary.state]} style={styles.state}>
         {t(`roomState.${summary.state}`)}
       </AppText>
-      <RoomFigures summary={summary} symbol={symbol} />
+      <RoomFigures summary={summary} />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: "45%", gap: 2, paddingHorizontal: space.md, paddingVertical: 14 },
+  tile: { flexBasis: "45%", gap: space.xxs, padding: space.md },
   wide: { flexBasis: "100%" },
   state: { marginBottom: space.xs },
 });

@@ -2,23 +2,24 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import RoomTile from "./RoomTile";
 import Page from "../../features/page/Page";
-import withSavedState from "../../features/page/withSavedState";
+import { useCalendar, useRepairs } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { ROOMS } from "../../rules/repair";
 import { inRoom, summarizeRoom } from "../../rules/rooms";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
 
-function RoomsScreen({ navigation, repairs, symbol, today }) {
+export default function RoomsScreen({ navigation }) {
+  const repairs = useRepairs();
+  const { today } = useCalendar();
   return (
-    <Page name="rooms" title={t("rooms.title")} canAdd>
+    <Page name="rooms" title={t("rooms.title")} adds="todo">
       <ScrollView contentContainerStyle={[layout.content, layout.contentAboveButton, styles.grid]}>
         {ROOMS.map((room) => (
           <RoomTile
             key={room}
             room={room}
             summary={summarizeRoom(inRoom(repairs, room), today)}
-            symbol={symbol}
             onPress={() => navigation.navigate("Room", { room })}
           />
         ))}
@@ -26,8 +27,6 @@ function RoomsScreen({ navigation, repairs, symbol, today }) {
     </Page>
   );
 }
-
-export default withSavedState(RoomsScreen);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -13,7 +14,8 @@ import { layout } from "../../styles/layout";
 
 const WORD = "DELETE";
 
-export default function EraseCard({ onErased }) {
+export default function DeleteAllCard() {
+  const navigation = useNavigation();
   const deleteAllData = useRepairStore((state) => state.deleteAllData);
   const saving = useSaving();
   const [typed, setTyped] = useState("");
@@ -25,7 +27,7 @@ export default function EraseCard({ onErased }) {
     if (!isConfirmed) return;
     saving.run(deleteAllData, () => {
       notify({ message: t("toast.erased") });
-      onErased();
+      if (navigation.isFocused()) navigation.goBack();
     });
   }
 

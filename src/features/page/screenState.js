@@ -1,0 +1,73 @@
+// What a screen shows of the store. A hidden screen keeps what it last showed, so it does no work,
+// and its changes play out when it is next seen.
+import { useIsFocused } from "@react-navigation/native";
+import { createContext, use, useMemo, useState } from "react";
+import { shallow, useShallow } from "zustand/shallow";
+
+import { formatMoney } from "../../rules/money";
+import { useClock } from "../../store/useClock";
+import { useRepairStore } from "../../store/useRepairStore";
+
+// Apart, so that a change to one repair does not redraw every row that shows an amount or a day.
+const Records = createContext(null);
+const Display = createContext(null);
+
+const selectSaved = ({ repairs, reopened, lastAddedId, settings }) => ({
+  repairs,
+  reopened,
+  lastAddedId,
+  symbol: settings.currencySymbol,
+  weekStart: settings.weekStart,
+});
+const selectClock = ({ today, zone }) => ({ today, zone });
+
+function useLastShown() {
+  const isShown = useIsFocused();
+  const live = { ...useRepairStore(useShallow(selectSaved)), ...useClock(useShallow(selectClock)) };
+  const [shown, setShown] = useState({ state: live, justAddedId: null });
+  if (!isShown || shallow(shown.state, live)) return shown;
+
+  const hasAdded = live.lastAddedId !== shown.state.lastAddedId;
+  const next = { state: live, justAddedId: hasAdded ? live.lastAddedId : null };
+  setShown(next);
+  return next;
+}
+
+export function ScreenStateProvider({ children }) {
+  const { state, justAddedId } = useLastShown();
+  const { repairs, reopened, symbol, weekStart, today, zone } = state;
+
+  // Days and months are worked out from the list, so another zone counts as another list.
+  const inZone = useMemo(() => ({ zone, repairs: [...repairs] }), [repairs, zone]);
+  const records = useMemo(
+    () => ({ repairs: inZone.repairs, reopened, justAddedId }),
+    [inZone, reopened, justAddedId],
+  );
+  const display = useMemo(
+    () => ({
+      money: { symbol, format: (amount) => formatMoney(amount, symbol) },
+      calendar: { today, weekStart, zone },
+    }),
+    [symbol, weekStart, today, zone],
+  );
+
+  return (
+    <Display value={display}>
+      <Records value={records}>{children}</Records>
+    </Display>
+  );
+}
+
+export const useRepairs = () => use(Records).repairs;
+
+/** The repair with `id` as it was before Reopen, if that happened since the app opened. */
+export const useBeforeReopen = (id) => use(Records).reopened.get(id);
+
+/** The repair that was added while this screen was covered, until anything else changes. */
+export const useJustAddedId = () => use(Records).justAddedId;
+
+/** The currency `symbol`, and `format`, which gives an amount's text. */
+export const useMoney = () => use(Display).money;
+
+/** `today`, the `weekStart` and the time `zone`. */
+export const useCalendar = () => use(Display).calendar;

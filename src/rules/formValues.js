@@ -1,0 +1,88 @@
+// What the forms hold as text, and what that becomes in a repair.
+import { toDay } from "./dates";
+import { isDone } from "./repair";
+import { isBlank } from "./text";
+import { costToText, readCost } from "./typedCost";
+
+/** Each kind of form, with its fields in the order shown. */
+export const FIELDS = {
+  todo: ["title", "room", "priority", "estimate", "due", "note"],
+  fixed: ["title", "room", "finalCost", "completedOn", "note"],
+  edit: ["title", "room", "priority", "estimate", "due", "note"],
+  editDone: ["title", "finalCost", "completedOn", "room", "priority", "estimate", "due", "note"],
+  markDone: ["finalCost", "completedOn", "note"],
+};
+
+/** The two kinds of Add, and the field in which each keeps its amount. */
+export const AMOUNT_FIELD = { todo: "estimate", fixed: "finalCost" };
+
+export const editKindOf = (repair) => (isDone(repair) ? "editDone" : "edit");
+
+export const BLANK_VALUES = {
+  title: "",
+  room: "",
+  priority: "medium",
+  estimate: "",
+  due: "",
+  note: "",
+  finalCost: "",
+  // Until a day is picked it means today, also after midnight has passed.
+  completedOn: null,
+};
+
+export const valuesOf = (repair) => ({
+  title: repair.title,
+  room: repair.room,
+  priority: repair.priority,
+  estimate: costToText(repair.estimatedCost),
+  due: repair.dueDate ?? "",
+  note: repair.note,
+  finalCost: costToText(repair.finalCost ?? repair.estimatedCost),
+  completedOn: isDone(repair) ? toDay(repair.completedAt) : null,
+});
+
+/** Add, filled in from a past job. An amount or a note stays unless `previous`, another job, put it there. */
+export function withPastJob(values, kind, job, previous) {
+  const unlessTyped = (text, textOf) =>
+    isBlank(text) || (previous && text === textOf(previous)) ? textOf(job) : text;
+  const amount = AMOUNT_FIELD[kind];
+  return {
+    ...values,
+    title: job.title,
+    room: job.room,
+    priority: job.priority,
+    note: unlessTyped(values.note, ({ note }) => note),
+    [amount]: unlessTyped(values[amount], ({ finalCost }) => costToText(finalCost)),
+  };
+}
+
+export const withAmountMoved = (values, fromKind, toKind) => ({
+  ...values,
+  [AMOUNT_FIELD[fromKind]]: "",
+  [AMOUNT_FIELD[toKind]]: values[AMOUNT_FIELD[fromKind]],
+});
+
+/** What "Save, add next" leaves in the form. */
+export const valuesForNext = ({ room, completedOn }) => ({ ...BLANK_VALUES, room, completedOn });
+
+const READERS = {
+  title: (text) => ({ title: text.trim() }),
+  room: (room) => ({ room }),
+  priority: (priority) => ({ priority }),
+  estimate: (text) => ({ estimatedCost: readCost(text).amount }),
+  due: (day) => ({ dueDate: day || null }),
+  note: (text) => ({ note: text.trim() }),
+  finalCost: (text) => ({ finalCost: readCost(text).amount }),
+  completedOn: (completedOn) => ({ completedOn }),
+};
+
+/** The named fields, as a repair holds them. */
+export const readFields = (values, fields) =>
+  Object.assign({}, ...fields.map((name) => READERS[name](values[name])));
+
+/** Only what was changed since the form `opened`, so that a stale form overwrites nothing else. */
+export const readChanges = (values, opened) =>
+  readFields(
+    values,
+    Object.keys(values).filter((name) => values[name] !== opened[name]),
+  );

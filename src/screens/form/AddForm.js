@@ -1,0 +1,123 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef, useState } from "react";
+
+import FormPage from "./FormPage";
+import RepairFields from "./RepairFields";
+import Suggestions from "./Suggestions";
+import useLeaveGuard from "./useLeaveGuard";
+import Button from "../../components/Common/Button";
+import Choices, { optionsOf } from "../../components/Forms/Choices";
+import LastCost from "../../features/costs/LastCost";
+import useForm from "../../features/forms/useForm";
+import ScorePreview from "../../features/markDone/ScorePreview";
+import { notify, withCostOf } from "../../features/toasts/notify";
+import { t } from "../../i18n";
+import {
+  AMOUNT_FIELD,
+  BLANK_VALUES,
+  FIELDS,
+  readFields,
+  valuesForNext,
+  withAmountMoved,
+  withPastJob,
+} from "../../rules/formValues";
+import { isDone } from "../../rules/repair";
+import { useRepairStore } from "../../store/useRepairStore";
+
+function confirm({ after, score }) {
+  if (isDone(after)) notify({ message: withCostOf(after, "toast.done"), repair: after, score });
+  else notify({ message: t("toast.added"), repair: after });
+}
+
+/** Adds a job to fix, or one already fixed. It starts in `room`, or filled in from a `repeated` job. */
+export default function AddForm({ firstKind, room = "", repeated }) {
+  const navigation = useNavigation();
+  const [kind, setKind] = useState(firstKind);
+  const [pastJob, setPastJob] = useState(repeated);
+  const [savedId, setSavedId] = useState(null);
+  const titleInput = useRef(null);
+
+  const form = useForm(kind, () =>
+    repeated ? withPastJob(BLANK_VALUES, kind, repeated) : { ...BLANK_VALUES, room },
+  );
+  const guard = useLeaveGuard(form);
+  const { values } = form;
+  const focusTitle = () => titleInput.current.focus();
+
+  function changeKind(next) {
+    setKind(next);
+    form.refill(withAmountMoved(values, kind, next));
+    if (values.title === "") focusTitle();
+  }
+
+  function fillFrom(job) {
+    form.refill(withPastJob(values, kind, job, pastJob));
+    setPastJob(job);
+  }
+
+  function save() {
+    const { add, addFixed } = useRepairStore.getState();
+    return (kind === "fixed" ? addFixed : add)(readFields(values, ["priority", ...FIELDS[kind]]));
+  }
+
+  function leave(outcome) {
+    confirm(outcome);
+    guard.lift();
+    // Do again lies on the old record's screen, where the new repair would be out of sight.
+    if (repeated) navigation.popTo("Detail", { id: outcome.after.id });
+    else navigation.goBack();
+  }
+
+  function startNext(outcome) {
+    confirm(outcome);
+    setSavedId(outcome.after.id);
+    setPastJob(undefined);
+    form.restart(valuesForNext(values));
+    focusTitle();
+  }
+
+  // A second tap finds the form just emptied, which is no error.
+  const saveAndStay = () =>
+    savedId && !form.isDirty ? focusTitle() : form.submit(save, startNext);
+
+  const amount = AMOUNT_FIELD[kind];
+  const extras = {
+    title: {
+      input: { ref: titleInput, autoFocus: !repeated },
+      hint: values.title !== pastJob?.title && (
+        <Suggestions typed={values.title} onChoose={fillFrom} />
+      ),
+    },
+    [amount]: {
+      hint: <LastCost title={values.title} room={values.room} onUse={form.bind(amount).onChange} />,
+    },
+  };
+
+  return (
+    <FormPage
+      title={t("form.addTitle")}
+      form={form}
+      acceptsToast={({ repair, isError }) => (repair ? repair.id === savedId : isError)}
+      onSave={() => form.submit(save, leave)}
+      extraButton={
+        <Button
+          testID="save-next"
+          kind="plain"
+          label={t("action.saveNext")}
+          onPress={saveAndStay}
+        />
+      }
+    >
+      <Choices
+        name="kind"
+        label={t("form.kind")}
+        value={kind}
+        options={optionsOf(Object.keys(AMOUNT_FIELD), (value) => t(`kind.${value}`))}
+        onChange={changeKind}
+      />
+      <RepairFields kind={kind} form={form} extras={extras} />
+      {kind === "fixed" && <ScorePreview />}
+      {guard.dialog}
+    </FormPage>
+  );
+}

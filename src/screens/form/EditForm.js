@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+
+import FormPage from "./FormPage";
+import RepairFields from "./RepairFields";
+import useLeaveGuard from "./useLeaveGuard";
+import DeleteButton from "../../features/actions/DeleteButton";
+import useForm from "../../features/forms/useForm";
+import { suitsRepair } from "../../features/toasts/CurrentToast";
+import { notify } from "../../features/toasts/notify";
+import { t } from "../../i18n";
+import { readChanges, valuesOf } from "../../rules/formValues";
+import { useRepairStore } from "../../store/useRepairStore";
+
+export default function EditForm({ kind, repair }) {
+  const navigation = useNavigation();
+  const form = useForm(kind, () => valuesOf(repair));
+  const guard = useLeaveGuard(form);
+
+  const save = () =>
+    useRepairStore.getState().edit(repair.id, readChanges(form.values, form.opened));
+
+  function leave({ after }) {
+    notify({ message: t("toast.edited"), repair: after });
+    guard.lift();
+    navigation.goBack();
+  }
+
+  return (
+    <FormPage
+      title={t("form.editTitle")}
+      form={form}
+      acceptsToast={(toast) => toast.isError && suitsRepair(toast, repair.id)}
+      onSave={() => form.submit(save, leave)}
+    >
+      <RepairFields kind={kind} form={form} />
+      <DeleteButton repair={repair} onLeaving={guard.lift} />
+      {guard.dialog}
+    </FormPage>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import FormScroll from "../../components/Forms/FormScroll";
+import FormActions from "../../features/forms/FormActions";
+import Page from "../../features/page/Page";
+import { t } from "../../i18n";
+import { layout, useHasLargeText } from "../../styles/layout";
+import { space } from "../../styles/theme";
+
+/** What Add and Edit share: fields that scroll, over Cancel, any `extraButton` and Save. */
+export default function FormPage({ form, onSave, extraButton, children, ...page }) {
+  const navigation = useNavigation();
+  // Three large buttons stack, and with the keyboard would leave no room for a field.
+  const hasLargeText = useHasLargeText();
+  const footer = (
+    <FormActions
+      form={form}
+      testID="save"
+      label={t("action.save")}
+      onPress={onSave}
+      onCancel={navigation.goBack}
+    >
+      {!hasLargeText && extraButton}
+    </FormActions>
+  );
+
+  return (
+    <Page name="form" hasInputs footer={footer} {...page}>
+      <FormScroll {...form.scrollProps} contentContainerStyle={[layout.content, styles.fields]}>
+        {children}
+        {hasLargeText && extraButton}
+      </FormScroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.md } });

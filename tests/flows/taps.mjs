@@ -1,0 +1,80 @@
+// What each job costs in taps, counted from Home.
+import { aDoneRepair, aRepair } from "../support/samples.mjs";
+import { launch, savedRepairs } from "./helpers.mjs";
+
+const ROOMS = { kitchen: 3, bathroom: 3, bedroom: 2, balcony: 2, living: 3, utility: 2 };
+
+/** A flow that may take `most` taps. A picker takes two, and typing needs the field's focus. */
+const within = (most, repairs, job) => async (app) => {
+  await launch(app, ...repairs);
+  let taps = 0;
+  const hand = {
+    tap(...ids) {
+      taps += ids.length;
+      return app.tap(...ids);
+    },
+    choose(field, value) {
+      taps += 2;
+      return app.choose(field, value);
+    },
+    async typeTitle(title) {
+      await app.hasFocus("title");
+      await app.type("title", title);
+    },
+    tapAndType(field, text) {
+      taps += 1;
+      return app.type(field, text);
+    },
+  };
+  await job(hand, app);
+  app.expect(taps).toBeLessThanOrEqual(most);
+};
+
+const TWO = [aRepair("calm"), aRepair("urgent", { priority: "high", room: "utility" })];
+
+export default {
+  "see the next step in 0": within(0, TWO, (_, app) => app.sees("home-next", /urgent/)),
+
+  "pass over it and start the one after in 3": within(3, TWO, async (hand, app) => {
+    await hand.tap("home-next", "next-step-skip", "next-step-action");
+    await app.sees("toast", /Started.*calm/);
+  }),
+
+  "fifteen titles across six rooms in 28": within(28, [], async (hand, app) => {
+    const rooms = Object.entries(ROOMS).flatMap(([room, count]) => Array(count).fill(room));
+    await hand.tap("add-repair");
+    for (const [index, room] of rooms.entries()) {
+      await hand.typeTitle(`Job ${index}`);
+      if (room !== rooms[index - 1]) await hand.choose("room", room);
+      await hand.tap(index < rooms.length - 1 ? "save-next" : "save");
+      await app.sees("toast", `Job ${index}`);
+    }
+    await app.sees("count-open", /^15$/);
+    app.expect((await savedRepairs(app)).map(({ room }) => room)).toEqual(rooms);
+  }),
+
+  "a past job again, from four letters, in 3": within(
+    3,
+    [aDoneRepair("Descale", 6)],
+    async (hand, app) => {
+      await hand.tap("add-repair");
+      await hand.typeTitle("desc");
+      await hand.tap("suggestion", "save");
+      await app.sees("board", /Descale\$6\.00/);
+    },
+  ),
+
+  "a new job as already fixed, with its cost, in 6": within(6, [], async (hand, app) => {
+    await hand.tap("add-repair", "kind-fixed");
+    await hand.typeTitle("Boiler service");
+    await hand.choose("room", "utility");
+    await hand.tapAndType("final-cost", "96");
+    await hand.tap("save");
+    await app.sees("toast", /Done for \$96\.00/);
+  }),
+
+  "a due date moved to the weekend in 4": within(4, TWO, async (hand, app) => {
+    await hand.tap("repair-calm", "edit", "due-weekend", "save");
+    await app.sees("screen-detail", /Due dateSat, Mar 13, 2027/);
+  }),
+};
