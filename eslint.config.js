@@ -29,6 +29,17 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   except: [folder, ...allowed],
 }));
 
+const SIZED =
+  "/^(padding|margin|border|top|right|bottom|left|opacity)|([gG]ap|[wW]idth|[hH]eight|Size|Basis)$/";
+const OWN_VALUES = [
+  `Property[key.name=${SIZED}] > Literal[raw=/^([1-9]|0\\.|"\\d\\d?%)/]`,
+  "Literal[value=/^(#[0-9a-f]{3}|rgb)/i]",
+].map((selector) => ({ selector, message: "Take it from styles/theme.js." }));
+const OWN_CLOCK = [
+  "NewExpression[callee.name=Date][arguments.length=0]",
+  "MemberExpression[object.name=Date][property.name=now]",
+].map((selector) => ({ selector, message: "The clock is store/now.js." }));
+
 const mayNotImport = (folders, regex) => ({
   files: folders.map((folder) => `src/${folder}/**`),
   rules: { "no-restricted-imports": ["error", { patterns: [{ regex }] }] },
@@ -44,8 +55,7 @@ module.exports = defineConfig([
         "error",
         {
           alphabetize: { order: "asc", caseInsensitive: true },
-          "newlines-between": "always",
-          groups: ["external", ["parent", "sibling"]],
+          groups: ["external", "parent", "sibling"],
         },
       ],
       "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
@@ -57,6 +67,11 @@ module.exports = defineConfig([
         })),
       ],
     },
+  },
+  {
+    files: ["App.js", "src/**"],
+    ignores: ["src/styles/theme.js", "src/store/now.js"],
+    rules: { "no-restricted-syntax": ["error", ...OWN_VALUES, ...OWN_CLOCK] },
   },
   // A rule takes no package but these, so it can hold no state and draw nothing.
   mayNotImport(["rules"], "^(?!\\.|date-fns/|yup$|pluralize$)"),

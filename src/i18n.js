@@ -1,13 +1,10 @@
-import { createInstance } from "i18next";
+import rosetta from "rosetta";
 
 import en from "./locales/en.json";
 
-const i18n = createInstance();
-i18n.init({
-  lng: "en",
-  resources: { en: { translation: en } },
-  interpolation: { escapeValue: false },
-});
+const i18n = rosetta({ en });
+i18n.locale("en");
 
-/** Never pass it users' text, where "{{count}}" in a title could be filled in. */
-export const t = i18n.getFixedT("en");
+/** The text under `key`, with `values` filled in. A `count` picks its "_one" or "_other" form. */
+export const t = (key, values) =>
+  i18n.t(key, values) || i18n.t(`${key}_${values?.count === 1 ? "one" : "other"}`, values);

@@ -1,4 +1,4 @@
-// What a form's fields must satisfy. An error is `{ problem, values }`, which a screen puts into words.
+// What a form's fields must satisfy. An error is `{ problem, values }`, for a screen to word.
 import { object, string } from "yup";
 
 import { isDay } from "./dates";

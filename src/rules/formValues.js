@@ -41,7 +41,7 @@ export const valuesOf = (repair) => ({
   completedOn: isDone(repair) ? toDay(repair.completedAt) : null,
 });
 
-/** Add, filled in from a past job. An amount or a note stays unless `previous`, another job, put it there. */
+/** Add, filled in from a past job. An amount or a note stays, unless it came from `previous`. */
 export function withPastJob(values, kind, job, previous) {
   const unlessTyped = (text, textOf) =>
     isBlank(text) || (previous && text === textOf(previous)) ? textOf(job) : text;

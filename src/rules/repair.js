@@ -35,7 +35,7 @@ export function createRepair(id, details, now) {
 
 // Each of the rest gives null where the repair's status does not allow it.
 
-/** Writes `changes` and nothing else. Only a done repair takes a `finalCost` or a `completedOn` day. */
+/** Writes `changes` alone. Only a done repair takes a `finalCost` or a `completedOn` day. */
 export function editRepair(repair, changes, now) {
   const { completedOn, ...fields } = changes;
   if (isActive(repair) && (completedOn || "finalCost" in fields)) return null;

@@ -1,3 +1,4 @@
+import { ROOMS } from "./repair";
 import { fold } from "./text";
 import { readCost } from "./typedCost";
 import { insideWord, padded, typedWords, wholeWord, wordStart } from "./wordPatterns";
@@ -11,12 +12,10 @@ function excerptOf(note, pattern) {
   const indexIn = (line) => padded(fold(line)).search(pattern);
   const line = (note.split("\n").find((one) => indexIn(one) >= 0) ?? note).trim();
   const before = indexIn(line) - LEAD_IN;
-  return before < LEAD_IN
-    ? line
-    : `…${Array.from(line)
-        .slice(before)
-        .join("")
-        .replace(/^\S{0,12} /, "")}`;
+  if (before < LEAD_IN) return line;
+
+  const rest = Array.from(line).slice(before).join("");
+  return `…${rest.replace(/^\S{0,12} /, "")}`;
 }
 
 /** The strictest way in which `word` finds anything, so that "oil" does not count the boiler. */
@@ -52,31 +51,32 @@ function matcherFor(query, entries) {
   return matchAll([{ word, amount: amountIn(query) }], entries);
 }
 
-/**
- * Gives a function that searches titles, notes, rooms and final costs. Its result has the
- * `matches`, and `noteLineOf`, which gives a match's line where only its note explains it; or an `error`.
- */
+/** Searches titles, notes, rooms and final costs. */
 export function createSearch(repairs, nameOfRoom) {
-  let entries;
-  function index(repair) {
-    const heading = `${padded(fold(repair.title))}\n${padded(nameOfRoom(repair.room).toLowerCase())}`;
+  const rooms = Object.fromEntries(ROOMS.map((room) => [room, padded(fold(nameOfRoom(room)))]));
+  function entryOf(repair) {
+    const heading = `${padded(fold(repair.title))}\n${rooms[repair.room]}`;
     return { repair, heading, text: `${heading}\n${padded(fold(repair.note))}` };
   }
 
-  return (query) => {
+  let entries;
+  const allEntries = () => (entries ??= repairs.map(entryOf));
+
+  /** Gives the `matches` and `noteLineOf`, the line that alone explains a match; or an `error`. */
+  function find(query) {
     if (query.length > MAX_QUERY_LENGTH) {
       return { error: { problem: "searchTooLong", values: { max: MAX_QUERY_LENGTH } } };
     }
-    entries ??= repairs.map(index);
-    const matcher = matcherFor(query.trim(), entries);
+    const matcher = matcherFor(query.trim(), allEntries());
     return {
       matches: entries.filter(matcher.has).map(({ repair }) => repair),
       noteLineOf(repair) {
-        const pattern = repair.note !== "" && matcher.onlyInNote(index(repair));
-        return pattern && pattern.test(padded(fold(repair.note)))
-          ? excerptOf(repair.note, pattern)
-          : null;
+        const pattern = matcher.onlyInNote(entryOf(repair));
+        return pattern ? excerptOf(repair.note, pattern) : null;
       },
     };
-  };
+  }
+
+  // The first search folds every text, so one is made before the first letter is typed.
+  return { find, prepare: () => void (entries ?? find("a")) };
 }

@@ -31,7 +31,7 @@ const withPlainLetters = (text) =>
     .replace(/[^\t-~]/g, (character) => (/[\p{P}\s]/u.test(character) ? " " : character));
 
 // ASCII's punctuation, apart from the marks inside a number such as 3/4 or 1.5.
-const BETWEEN_WORDS = /(\d[./,](?=\d))|[\s!-#%-*,-/:;?@[-\]_`{}]+/g;
+const PUNCTUATION = /[!-#%-*:;?@[-\]_`{}-]|[./,](?!\d)|[./,](?<!\d.)/g;
 
 /**
  * The one form in which search, suggestions and "the same job" compare text: its words with one
@@ -40,7 +40,9 @@ const BETWEEN_WORDS = /(\d[./,](?=\d))|[\s!-#%-*,-/:;?@[-\]_`{}]+/g;
 export const fold = (text) =>
   (NOT_ASCII.test(text) ? withPlainLetters(text) : text.toLowerCase())
     .replace(/['`](?=[st]\b)/g, "")
-    .replace(BETWEEN_WORDS, (_, inNumber) => inNumber?.replace(",", ".") ?? " ")
+    .replace(PUNCTUATION, " ")
+    .replace(/,/g, ".")
+    .replace(/\s\s+|[\t-\r]/g, " ")
     .trim();
 
 /** Folded text as one run, so that "re-seal" and "reseal" are equal. */

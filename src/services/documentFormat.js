@@ -1,8 +1,8 @@
 // The stored text, format version 1: see docs/data.md.
-import { flatObjectsIn, remainsIn } from "./salvage";
 import { isDay, isMoment } from "../rules/dates";
 import { createRepair, isDone, MAX_COST, PRIORITIES, ROOMS, STATUSES } from "../rules/repair";
 import { CURRENCY_SYMBOLS, WEEK_STARTS } from "../rules/settings";
+import { flatObjectsIn, remainsIn } from "./salvage";
 
 const SCHEMA_VERSION = 1;
 // iOS deletes a value's file before it saves a replacement of 1,024 characters or fewer.

@@ -1,5 +1,5 @@
-import { decodeDocument, decodeSettings, encodeDocument, encodeSettings } from "./documentFormat";
 import { DEFAULT_SETTINGS } from "../rules/settings";
+import { decodeDocument, decodeSettings, encodeDocument, encodeSettings } from "./documentFormat";
 
 const DOCUMENT_KEY = "homeRepair.document";
 const SETTINGS_KEY = "homeRepair.settings";

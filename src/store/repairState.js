@@ -1,6 +1,5 @@
 import { shallow } from "zustand/shallow";
 
-import { now } from "./now";
 import {
   createRepair,
   editRepair,
@@ -12,6 +11,7 @@ import {
 import { countByStatus, scoreChange } from "../rules/score";
 import { DEFAULT_SETTINGS } from "../rules/settings";
 import { createRepairStorage, StorageFullError } from "../services/repairStorage";
+import { now } from "./now";
 
 const isUnreadable = (fault) => fault?.kind === "unreadable";
 const textLength = (repair) => (repair ? repair.title.length + repair.note.length : 0);

@@ -1,9 +1,9 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
 
-import { now } from "./now";
 import { toDay } from "../rules/dates";
 import { deviceZone, reloadForZone } from "../services/timeZone";
+import { now } from "./now";
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 
-import { repairState } from "./repairState";
 import { deviceStorage } from "../services/deviceStorage";
+import { repairState } from "./repairState";
 
 export const useRepairStore = create(repairState(deviceStorage, () => randomUUID()));

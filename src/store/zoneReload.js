@@ -1,10 +1,10 @@
 import { create } from "zustand";
 
+import { isActive } from "../rules/repair";
+import { reloadForZone } from "../services/timeZone";
 import { useClock } from "./useClock";
 import { useRepairStore } from "./useRepairStore";
 import { useToast } from "./useToast";
-import { isActive } from "../rules/repair";
-import { reloadForZone } from "../services/timeZone";
 
 const useOpenDrafts = create(() => 0);
 

@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 
-import { breakpoint, color, line, radius, size, space } from "./theme";
+import { breakpoint, color, line, portion, radius, size, space } from "./theme";
 
 /** The room that the + button takes at the foot of a list. */
 export const BUTTON_CLEARANCE = size.floatingButton + 2 * space.gutter;
@@ -21,7 +21,7 @@ export const layout = StyleSheet.create({
     columnGap: space.sm,
   },
   // In a spread row: it keeps most of the line, and a neighbour that needs more moves down.
-  lead: { flexGrow: 1, flexBasis: "62%", minWidth: 0 },
+  lead: { flexGrow: 1, flexBasis: portion.lead, minWidth: 0 },
   trailing: { marginLeft: "auto" },
   card: {
     backgroundColor: color.surface,

@@ -30,13 +30,16 @@ export const size = {
   check: 28,
   ring: 112,
   smallRing: 88,
-  note: 96,
-  tallNote: 160,
+  note: 112,
   chart: 44,
   bar: 8,
   column: 480,
 };
 
+/** The part of a wrapping row that each of these asks for. */
+export const portion = { lead: "62%", tile: "45%", choice: "30%", day: "22%" };
+
+export const iconFont = "AppIcons";
 export const iconSize = { small: 18, usual: 22, large: 28 };
 
 export const line = { thin: 1, thick: 2, ring: 9 };

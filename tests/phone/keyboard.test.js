@@ -70,6 +70,7 @@ test("History scrolls its banner away for its own keyboard, and not for Edit's",
   await app.fire("history-total", "layout", { nativeEvent: { layout: { height: 310 } } });
   await openKeyboard();
   expect(scrolls()).toEqual([310]);
+  app.lacks("add-repair");
 
   await app.tap("repair-tap", "edit");
   await openKeyboard();

@@ -9,7 +9,7 @@ function refusedIn(folder, lines) {
   return bans.map(({ line }) => lines[line - 1]);
 }
 
-test("ESLint refuses the network and what Hermes lacks", () => {
+test("ESLint refuses the network, what Hermes lacks, a second clock and values outside the theme", () => {
   const refused = [
     'fetch("/");',
     'globalThis.fetch("/");',
@@ -25,8 +25,17 @@ test("ESLint refuses the network and what Hermes lacks", () => {
     "new Intl.RelativeTimeFormat();",
     "new Intl.ListFormat();",
     "new Intl.NumberFormat().formatToParts(1);",
+    "Date.now();",
+    "new Date();",
+    "({ marginTop: 10 });",
+    '({ flexBasis: "45%" });',
+    '({ color: "#F2A541" });',
   ];
-  const allowed = ["new Intl.NumberFormat();", "[].sort();"];
+  const allowed = [
+    "new Intl.NumberFormat();",
+    "[].sort();",
+    '({ flex: 1, top: 0, width: "100%" });',
+  ];
   expect(refusedIn("rules", [...refused, ...allowed])).toEqual(refused);
 });
 

@@ -20,7 +20,7 @@ const KEYS = keysOf(en);
 
 // A call of `t`, or any text that starts like a key. `${…}` stands for any one name.
 const MENTIONS = [
-  ...found(/\bt\(\s*["`](.+?)["`]/g),
+  ...found(/(?<![.\w])t\(\s*["`](.+?)["`]/g),
   ...found(new RegExp(`["\`]((?:${Object.keys(en).join("|")})\\.[^"\`]+)["\`]`, "g")),
   ...found(/problem(?:: |=\{\w+ && )"(\w+)"/g).map((name) => `problem.${name}`),
 ];

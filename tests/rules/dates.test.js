@@ -50,8 +50,14 @@ describe.each(ZONES)("in %s", (timeZone) => {
   });
 
   test("a due date is the same after three edits", () => {
-    const resave = (repair) => ({ ...repair, ...readFields(valuesOf(repair), FIELDS.edit) });
-    const repair = aRepair("a", { dueDate: "2026-07-10" });
+    const resave = (repair) => aRepair("a", readFields(valuesOf(repair), FIELDS.edit));
+    const repair = aRepair("a", {
+      title: "Tap",
+      room: "living",
+      priority: "low",
+      estimatedCost: 19.99,
+      dueDate: "2026-07-10",
+    });
     expect(resave(resave(resave(repair)))).toEqual(repair);
   });
 
@@ -131,6 +137,16 @@ test("a day or a moment is all of its text, and exists", () => {
   const notDays = ["2027-02-29", "2027-04-31", " 2027-01-01", "2027-01-01T", ["2027-01-01"]];
   expect([...days, ...notDays].filter(isDay)).toEqual(days);
   const moments = ["1899-12-31T22:00:00.000Z", "9999-12-29T23:59-12:00", "0001-01-03T00:00Z"];
-  const notMoments = ["2027-01-01T10:00", "2027-01-01T10:00Z ", "9999-12-31T00:00Z"];
+  const notMoments = [
+    "2027-01-01T10:00",
+    "2027-01-01T10:00Z ",
+    "9999-12-31T00:00Z",
+    "0001-01-01T00:00Z",
+  ];
   expect([...moments, ...notMoments].filter(isMoment)).toEqual(moments);
+});
+
+test("a job that is done today is done now, not at noon", () => {
+  const now = new Date("2027-03-09T08:15").toISOString();
+  expect(completionMoment("2027-03-09", now)).toBe(now);
 });

@@ -37,6 +37,12 @@ test("the most active room is the latest of those that tie, not the latest of al
   expect(summaryOf(...done.reverse()).room).toBe("living");
 });
 
+test("jobs at the very start of a month share its section", () => {
+  const completedAt = new Date(2027, 2, 1).toISOString();
+  const done = ["a", "b"].map((id) => aDoneRepair(id, 1, "2027-03-01", { completedAt }));
+  expect(monthSections(done)).toMatchObject([{ key: "2027-03", count: 2 }]);
+});
+
 test("month subtotals add up to the total, to the cent", () => {
   fc.assert(
     fc.property(anyRepairs, (repairs) => {

@@ -48,6 +48,7 @@ test.each([
   ["kettle lamp", []],
   ["rese", [4]],
   ["de sk", [3]],
+  ["res e", [4]],
   ["amp", []],
   ["水龙", [5]],
   ["Deck", []],

@@ -5,6 +5,7 @@ import {
   markRepairDone,
   isActive,
   isDone,
+  isOverdue,
   reopenRepair,
   startRepair,
 } from "../../src/rules/repair";
@@ -81,4 +82,10 @@ test.each([
   ],
 ])("a job that is already fixed takes %j to %j", (counts, change) => {
   expect(scoreChange(counts, null, "done")).toEqual(change);
+});
+
+test("a done repair is never overdue", () => {
+  expect(
+    isOverdue(aDoneRepair("a", 1, "2027-03-02", { dueDate: "2020-01-01" }), "2027-03-09"),
+  ).toBe(false);
 });

@@ -7,7 +7,7 @@ import { aDoneRepair } from "../support/samples.mjs";
 
 const job = (title, fields) =>
   aDoneRepair(title, 999, "2027-03-02", { room: "bathroom", ...fields });
-const search = (repairs, query) => createSearch(repairs, (room) => room.toUpperCase())(query);
+const search = (repairs, query) => createSearch(repairs, (room) => room.toUpperCase()).find(query);
 const titlesFound = (titles, query) =>
   search(
     titles.map((title) => job(title)),
@@ -40,9 +40,11 @@ test.each([
   ["Straße", "STRASSE"],
   ["Ёлка", "елка"],
   ["ΤΟΙΧΟΣ", "τοίχοσ"],
+  ["Æ þak ðyr đak ħajt øl", "ae thak dyr dak hajt ol"],
+  ["Valve 3/4", "34"],
   ["Ｔａｐ", "tap"],
   ["A+ lamp | $5 ^", "a+ | ^"],
-  ["???", "???"],
+  ["???", " ??? "],
 ])("%s is found by %s", (title, query) => {
   expect(titlesFound([title, "Other"], query)).toEqual([title]);
 });
@@ -58,6 +60,10 @@ test.each([
   ["boi", ["Boiler"], ["Turboinverter"]],
   ["grout", ["Re-grout", "Grout", "Re–grout hall"], ["Grouting"]],
   ["kid", ["Kid's lamp"], ["Kidney bowl"]],
+  ["kids", ["Kid´s lamp", "Kid‘s bed", "Kidʼs desk"], ["Kidskin"]],
+  ["s", ["Size S"], ["Kid's lamp", "Kid´s bed"]],
+  ["regrout", ["Re-grout", "Regrout"], ["Regrouting"]],
+  ["1.5", ["1,5 m pipe"], ["15 m pipe"]],
   ["evier", ["L’évier", "Évier"], ["Levier"]],
   ["1/2", ["½ inch pipe"], ["12 screws"]],
   ["12", ["12 screws"], ["½ inch pipe"]],

@@ -14,10 +14,24 @@ function outcome(text, locale) {
 describe.each(["en-US", "de-DE", "fr-FR", "en-IN", "ar-EG"])("in %s", (locale) => {
   test.each([
     [40, ["40", " 40 ", "$40", "40 €", "40.", "٤٠", "４０", "४०", "\u200f40\u00a0zł"]],
-    [48.75, ["48,75", "48.75", "٤٨٫٧٥"]],
+    [48.75, ["48,75", "48.75", "٤٨٫٧٥", "４８．７５", "48。75", "48，75", "٤٨،٧٥"]],
     [0.5, [".5", "0,5"]],
-    [2480.6, ["2,480.60", "2.480,60", "2 480,60", "2'480.60", "2’480.6", "٢٬٤٨٠٫٦٠"]],
+    [
+      2480.6,
+      [
+        "2,480.60",
+        "2.480,60",
+        "2 480,60",
+        "2'480.60",
+        "2’480.6",
+        "2‘480.6",
+        "2ʼ480.6",
+        "2  480,6",
+        "٢٬٤٨٠٫٦٠",
+      ],
+    ],
     [125000, ["1,25,000"]],
+    [123456.5, ["1,23,456.50"]],
     [19.99, ["19.99"]],
     [null, ["", "  "]],
     [0, ["0", "0,00"]],
@@ -25,7 +39,7 @@ describe.each(["en-US", "de-DE", "fr-FR", "en-IN", "ar-EG"])("in %s", (locale) =
     ["costTooLarge", ["1000000.01", "9".repeat(400)]],
     ["costNegative", ["-5", "−5", "-$5"]],
     ["costDecimals", ["0.125", "0,125"]],
-    ["costSeparators", ["1.2.3", "1 2", "01,250.00", "1,250,00"]],
+    ["costSeparators", ["1.2.3", "1 2", "01,250.00", "1,250,00", "123,45,678", "1,23,4567"]],
     [
       "costRange",
       [
@@ -74,6 +88,7 @@ describe.each(["en-US", "de-DE", "fr-FR", "en-IN", "ar-EG"])("in %s", (locale) =
 
 test.each([
   ["1,250", "en-US", 1250],
+  ["125,000", "en-US", 125000],
   ["1,250", "de-DE", "costAmbiguous"],
   ["1.250", "de-DE", 1250],
   ["1.250", "en-US", "costAmbiguous"],
@@ -94,4 +109,8 @@ test.each([
   [40, "¥", "ja-JP", "¥40.00"],
 ])("%s with %s in %s is shown as %s", (amount, symbol, locale, text) => {
   expect(formatMoney(amount, symbol, locale)).toBe(text);
+});
+
+test("the symbols on offer are the ones that stored settings may hold", () => {
+  expect(CURRENCY_SYMBOLS.join(" ")).toBe("$ € £ ¥ ₹ ₩ ₺ ₱ R$ CHF kr zł");
 });

@@ -30,6 +30,7 @@ const WITH_REPAIRS = {
   home: byTaps(),
   sheet: byTaps("done-tap"),
   "sheet-note": byTaps("done-tap", "add-note"),
+  "sheet-discard": inSteps(byTaps("done-tap", "add-note"), typing("note", "New"), byTaps("cancel")),
   "sheet-errors": inSteps(
     byTaps("done-tap"),
     typing("final-cost", "1.250"),

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import RepairFacts from "./RepairFacts";
 import { space, textCap } from "../../styles/theme";
 import AppText from "../Common/AppText";
+import RepairFacts from "./RepairFacts";
 
 const LONG_TITLE = 32;
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { space } from "../../styles/theme";
 import ButtonRow from "./ButtonRow";
 import ErrorText from "./ErrorText";
-import { space } from "../../styles/theme";
 
 /** The buttons that stay in view under scrolling content, with the reason for a failed save. */
 export default function ActionBar({ problem, children }) {

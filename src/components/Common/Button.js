@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
+import { color, opacity, radius, size, space } from "../../styles/theme";
 import AppText from "./AppText";
 import Tappable from "./Tappable";
-import { color, opacity, radius, size, space } from "../../styles/theme";
 
 const LABEL_TONE = { main: "onAmber", plain: "ink", danger: "alert", chip: "ink" };
 

@@ -1,40 +1,14 @@
-import { ScrollView, StyleSheet } from "react-native";
-
-import ActionBar from "./ActionBar";
-import AppText from "./AppText";
-import Button from "./Button";
-import Overlay from "./Overlay";
 import { t } from "../../i18n";
-import { space } from "../../styles/theme";
+import Overlay from "./Overlay";
+import Question from "./Question";
 
-/** Asks before a loss. `question` names a group of texts under "confirm". */
-export default function ConfirmDialog({ question, values, subject, saving, onConfirm, onCancel }) {
-  const text = (part) => t(`confirm.${question}.${part}`, values);
-  const cancel = () => !saving?.isBusy && onCancel();
+/** A question over the screen, which cannot be dismissed while its answer is being saved. */
+export default function ConfirmDialog({ onCancel, ...props }) {
+  const cancel = () => !props.saving?.isBusy && onCancel();
 
   return (
-    <Overlay label={text("title")} onClose={cancel}>
-      <ScrollView contentContainerStyle={styles.text}>
-        <AppText kind="section" role="heading" aria-level={2}>
-          {text("title")}
-        </AppText>
-        {subject && <AppText kind="strong">{subject}</AppText>}
-        <AppText tone="faded">{text("message")}</AppText>
-      </ScrollView>
-      <ActionBar problem={saving?.problem}>
-        <Button testID="dialog-cancel" kind="plain" label={text("no")} onPress={cancel} />
-        <Button
-          testID="dialog-confirm"
-          kind="danger"
-          label={text("yes")}
-          isBusy={saving?.isBusy}
-          onPress={onConfirm}
-        />
-      </ActionBar>
+    <Overlay label={t(`confirm.${props.question}.title`)} onClose={cancel}>
+      <Question {...props} onCancel={cancel} />
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
-});

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { color, radius, size, space } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
-import { color, radius, size, space } from "../../styles/theme";
 
 export default function EmptyState({ icon, message, children }) {
   return (

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 
+import { t } from "../../i18n";
 import { announce } from "./announce";
 import AppText from "./AppText";
-import { t } from "../../i18n";
 
 export default function ErrorText({ problem, values, ...props }) {
   const message = problem && t(`problem.${problem}`, values);

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import IconButton from "./IconButton";
 import { t } from "../../i18n";
 import { color, radius, shadow, size, space } from "../../styles/theme";
+import IconButton from "./IconButton";
 
 export default function FloatingButton({ onPress }) {
   return (

@@ -1,6 +1,16 @@
-import { Ionicons } from "../../styles/fonts";
-import { color, iconSize } from "../../styles/theme";
+import { Text } from "react-native";
+
+import { glyphs } from "../../styles/fonts";
+import { color, iconFont, iconSize } from "../../styles/theme";
 
 export default function Icon({ name, tone = "ink", size = "usual" }) {
-  return <Ionicons name={name} size={iconSize[size]} color={color[tone]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={{ fontFamily: iconFont, fontSize: iconSize[size], color: color[tone] }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
+import { color, radius, size } from "../../styles/theme";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
-import { color, radius, size } from "../../styles/theme";
 
 export default function IconButton({ icon, label, tone, iconSize, style, ...props }) {
   return (

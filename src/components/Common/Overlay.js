@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { unlessStray } from "./secondTouch";
 import { layout } from "../../styles/layout";
 import { color, line, radius, size, space } from "../../styles/theme";
+import { unlessStray } from "./secondTouch";
 
 /** A panel over the dimmed screen: a sheet at its foot, or a dialog in its middle. */
 export default function Overlay({ label, isSheet, onClose, onTapOutside, onShow, children }) {

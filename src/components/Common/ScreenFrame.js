@@ -1,11 +1,11 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import AppText from "./AppText";
-import IconButton from "./IconButton";
 import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { color, line, size, space, textCap } from "../../styles/theme";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
 
 /** A header, a body and an optional footer, clear of the system bars and the keyboard. */
 export default function ScreenFrame({ name, title, onBack, footer, hasInputs = false, children }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import AppText from "./AppText";
-import Icon from "./Icon";
 import { layout } from "../../styles/layout";
 import { color, space } from "../../styles/theme";
+import AppText from "./AppText";
+import Icon from "./Icon";
 
 export default function SectionTitle({ title, icon, aside, testID }) {
   return (

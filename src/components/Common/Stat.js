@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import AppText from "./AppText";
 import { layout } from "../../styles/layout";
 import { space, textCap } from "../../styles/theme";
+import AppText from "./AppText";
 
 /** A label with its value at the end of the line, which a screen reader reads as one. */
 export default function Stat({ label, value, kind = "strong", tone, testID }) {

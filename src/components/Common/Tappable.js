@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from "react-native";
 
-import { unlessStray } from "./secondTouch";
 import { opacity, size } from "../../styles/theme";
+import { unlessStray } from "./secondTouch";
 
 /** Anything that can be tapped: it has a role, is thumb-sized and dims under the finger. */
 export default function Tappable({ style, onPress, ...props }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import AppText from "./AppText";
-import Tappable from "./Tappable";
 import { t } from "../../i18n";
 import { layout } from "../../styles/layout";
 import { color, line, radius, size, space, textCap } from "../../styles/theme";
+import AppText from "./AppText";
+import Tappable from "./Tappable";
 
 // At larger sizes the toast would push the list off a small phone.
 const TEXT_CAP = { maxFontSizeMultiplier: textCap.compact };

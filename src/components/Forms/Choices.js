@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { color, radius, size, space } from "../../styles/theme";
+import { color, portion, radius, size, space } from "../../styles/theme";
 import AppText from "../Common/AppText";
 import Tappable from "../Common/Tappable";
 
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   track: { padding: space.xs, borderRadius: radius.control, backgroundColor: color.raised },
   choice: {
     flexGrow: 1,
-    minWidth: "30%",
+    minWidth: portion.choice,
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: space.xs,

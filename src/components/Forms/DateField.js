@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import DayInput from "./DayInput";
-import Field, { controlProps } from "./Field";
 import { t } from "../../i18n";
 import { size } from "../../styles/theme";
 import IconButton from "../Common/IconButton";
+import DayInput from "./DayInput";
+import Field, { controlProps } from "./Field";
 
 /** A day, or "" for none. `calendar` has `today`, `weekStart`, `zone` and any `latest` day. */
 export default function DateField({ value, onChange, calendar, isOptional, ...field }) {

@@ -3,12 +3,12 @@ import { endOfDay } from "date-fns/endOfDay";
 import { useState } from "react";
 import { Keyboard, Platform } from "react-native";
 
-import PickerButton from "./PickerButton";
 import { t } from "../../i18n";
 import { firstWeekday, noonOf, toDate, toDay } from "../../rules/dates";
 import { color } from "../../styles/theme";
 import ButtonRow from "../Common/ButtonRow";
 import { dateText } from "../Common/dateTexts";
+import PickerButton from "./PickerButton";
 
 /** The phone's own calendar: a dialog on Android, and unfolded under the field on iOS. */
 export default function DayInput(props) {

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { unstable_createElement as createElement } from "react-native-web";
 
-import { controlBox, controlText } from "./controlStyles";
 import ButtonRow from "../Common/ButtonRow";
+import { controlBox, controlText } from "./controlStyles";
 
 // A browser gives "" for a half-typed date too, which must not pass for no date.
 const HALF_TYPED = "half-typed";

@@ -36,7 +36,6 @@ export default function FormScroll({ ref, ...props }) {
       scrollEventThrottle={SCROLL_EVENT_MS}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       onLayout={showFocusedField}
-      onContentSizeChange={showFocusedField}
       {...props}
     />
   );

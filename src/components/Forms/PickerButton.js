@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 
-import { controlBox } from "./controlStyles";
 import { space } from "../../styles/theme";
 import AppText from "../Common/AppText";
 import Icon from "../Common/Icon";
 import Tappable from "../Common/Tappable";
+import { controlBox } from "./controlStyles";
 
 /** Looks like an input, shows a value and opens the phone's own picker. */
 export default function PickerButton({ text, isPlaceholder, icon, error, ...props }) {

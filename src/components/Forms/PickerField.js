@@ -2,11 +2,11 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
+import { color, line, size, space, type } from "../../styles/theme";
+import Icon from "../Common/Icon";
 import { controlBox, controlText } from "./controlStyles";
 import Field, { controlProps } from "./Field";
 import PickerButton from "./PickerButton";
-import { color, line, size, space, type } from "../../styles/theme";
-import Icon from "../Common/Icon";
 
 /** One of `options`, each `{ value, label }`. The value "" is the placeholder. */
 export default function PickerField({ value, options, onChange, ...field }) {

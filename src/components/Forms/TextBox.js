@@ -1,8 +1,8 @@
 import { StyleSheet, TextInput } from "react-native";
 
-import { controlBox, controlText } from "./controlStyles";
 import { color, size, space } from "../../styles/theme";
 import { noteTouch } from "../Common/secondTouch";
+import { controlBox, controlText } from "./controlStyles";
 
 export default function TextBox({ error, ...props }) {
   return (
@@ -20,9 +20,9 @@ export default function TextBox({ error, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  // It scrolls inside itself. If it grew, its last line would go under the keyboard.
   tall: {
-    minHeight: size.note,
-    maxHeight: size.tallNote,
+    height: size.note,
     paddingTop: space.md,
     paddingBottom: space.md,
     textAlignVertical: "top",

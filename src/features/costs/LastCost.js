@@ -8,12 +8,12 @@ import { t } from "../../i18n";
 import { timesDone } from "../../rules/sameJob";
 import { costToText } from "../../rules/typedCost";
 import { layout } from "../../styles/layout";
-import { useMoney, useRepairs } from "../page/screenState";
+import { useMoney, useRepairsLater } from "../page/screenState";
 
 /** What the same job cost last time, if it has been done. A tap hands that amount to `onUse`. */
 export default function LastCost({ title, room, onUse }) {
   const money = useMoney();
-  const repairs = useRepairs();
+  const repairs = useRepairsLater();
   const [last] = useMemo(() => timesDone(repairs, { title, room }), [repairs, title, room]);
   if (!last) return null;
 

@@ -1,11 +1,12 @@
 import { useFormik } from "formik";
 import { useEffect, useRef, useState } from "react";
 
-import useSaving from "./useSaving";
+import { whenIdle } from "../../components/Common/whenIdle";
 import { schemaFor } from "../../rules/formChecks";
 import { FIELDS } from "../../rules/formValues";
 import { holdDraft } from "../../store/zoneReload";
 import { useCalendar } from "../page/screenState";
+import useSaving from "./useSaving";
 
 /** A form whose errors appear at the first save, scroll into view and clear as they are mended. */
 export default function useForm(kind, firstValues) {
@@ -22,6 +23,11 @@ export default function useForm(kind, firstValues) {
   });
 
   useEffect(() => holdDraft(), []);
+  // The first check loads the library, which Save should not have to wait for.
+  useEffect(
+    () => whenIdle(() => schemaFor(kind, { opened, today }).isValidSync(opened)),
+    [kind, opened, today],
+  );
 
   const scroller = useRef(null);
   const firstInvalid = useRef(null);

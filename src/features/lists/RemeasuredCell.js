@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 
-// A heading that stays in view sits alone in a wrapper that moves. Its place is where its neighbour ends.
+// A sticky heading is alone in a wrapper that moves, so its place is where its neighbour ends.
 function placeOf(cell) {
   const wrapper = cell.parentElement;
   if (wrapper.childElementCount > 1) return cell.offsetTop;

@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useImperativeHandle, useRef } from "react";
 import { Platform, SectionList, StyleSheet, View } from "react-native";
 
-import ActiveCard from "./ActiveCard";
-import DoneCard from "./DoneCard";
-import RemeasuredCell from "./RemeasuredCell";
-import useJustAdded, { JUST_ADDED } from "./useJustAdded";
 import SectionTitle from "../../components/Common/SectionTitle";
 import { t } from "../../i18n";
 import { isDone } from "../../rules/repair";
 import { firstRows } from "../../rules/sections";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
+import ActiveCard from "./ActiveCard";
+import DoneCard from "./DoneCard";
+import RemeasuredCell from "./RemeasuredCell";
+import useJustAdded, { JUST_ADDED } from "./useJustAdded";
 
 const SCREENFUL = 5;
 
@@ -19,11 +19,11 @@ const SCREENFUL = 5;
 const cellsFor = (sections, rows) => rows + 2 * firstRows(sections, rows).length;
 
 /**
- * Repairs in sections, each headed by the props that `titleOf` gives. The first frame draws only
+ * Repairs in sections, each titled by the props that `headingOf` gives. The first frame draws only
  * the `rowsInView`, and so does the first after `filter` changes. The rest follows.
  */
 export default function RepairList(props) {
-  const { ref, sections, titleOf, filter, header, showsRoom, noteLineOf, ...others } = props;
+  const { ref, sections, headingOf, filter, header, showsRoom, noteLineOf, ...others } = props;
   const { rowsInView = SCREENFUL, clearsButton, contentStyle, ...listProps } = others;
   const navigation = useNavigation();
   const list = useRef(null);
@@ -64,7 +64,7 @@ export default function RepairList(props) {
         section.key === JUST_ADDED ? (
           <SectionTitle title={t("list.justAdded")} />
         ) : (
-          <SectionTitle {...titleOf(section)} />
+          <SectionTitle {...headingOf(section)} />
         )
       }
       ListHeaderComponent={header}

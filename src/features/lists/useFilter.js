@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useJustAddedId } from "../page/screenState";
 
-/** State that narrows a list. It goes back to `everything` when a repair is added, which it could hide. */
+/** State that narrows a list. It goes back to `everything`, so as not to hide a new repair. */
 export default function useFilter(everything) {
   const addedId = useJustAddedId();
   const [filter, setFilter] = useState(everything);

@@ -8,8 +8,8 @@ import { layout } from "../../styles/layout";
 import { NoteField } from "../forms/sharedFields";
 
 /** The note, out of the way until it is asked for or has an error. */
-export default function FoldedNote(field) {
-  const [isUnfolded, setUnfolded] = useState(false);
+export default function FoldedNote({ isChanged, ...field }) {
+  const [isUnfolded, setUnfolded] = useState(isChanged);
   if (field.error && !isUnfolded) setUnfolded(true);
   if (isUnfolded) return <NoteField {...field} input={{ autoFocus: true }} />;
 

@@ -1,11 +1,9 @@
 import { useRef, useState } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
-import FoldedNote from "./FoldedNote";
-import ScorePreview from "./ScorePreview";
 import AppText from "../../components/Common/AppText";
-import ConfirmDialog from "../../components/Common/ConfirmDialog";
 import Overlay from "../../components/Common/Overlay";
+import Question from "../../components/Common/Question";
 import FormScroll from "../../components/Forms/FormScroll";
 import { t } from "../../i18n";
 import { readChanges, readFields, valuesOf } from "../../rules/formValues";
@@ -20,6 +18,8 @@ import { CompletedOnField, FinalCostField } from "../forms/sharedFields";
 import useForm from "../forms/useForm";
 import { useMoney } from "../page/screenState";
 import { notify, withCostOf } from "../toasts/notify";
+import FoldedNote from "./FoldedNote";
+import ScorePreview from "./ScorePreview";
 
 // Android's dialog cannot take the focus, or open the keyboard, until just after it is shown.
 const ANDROID_FOCUS_DELAY_MS = 150;
@@ -49,7 +49,7 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
 
   function close() {
     if (form.isBusy) return;
-    if ("note" in changes) setAsking(true);
+    if ("note" in changes) setAsking(!isAsking);
     else onClose();
   }
 
@@ -71,14 +71,8 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
     </View>
   );
 
-  return (
-    <Overlay
-      isSheet
-      label={t("action.markDone")}
-      onClose={close}
-      onTapOutside={form.isDirty ? Keyboard.dismiss : close}
-      onShow={focusCost}
-    >
+  const fields = (
+    <>
       <FormScroll {...form.scrollProps} contentContainerStyle={styles.content}>
         <View>
           <AppText kind="small" tone="faded">
@@ -99,7 +93,7 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
           }}
         />
         <CompletedOnField {...form.bind("completedOn")} />
-        <FoldedNote {...form.bind("note")} />
+        <FoldedNote isChanged={"note" in changes} {...form.bind("note")} />
         <ScorePreview id={repair.id} />
       </FormScroll>
       <FormActions
@@ -109,8 +103,22 @@ export default function MarkDoneSheet({ repair, onClose, onDone }) {
         onPress={submit}
         onCancel={close}
       />
-      {isAsking && (
-        <ConfirmDialog question="discard" onConfirm={onClose} onCancel={() => setAsking(false)} />
+    </>
+  );
+
+  return (
+    <Overlay
+      isSheet
+      label={t("action.markDone")}
+      onClose={close}
+      onTapOutside={form.isDirty ? Keyboard.dismiss : close}
+      onShow={focusCost}
+    >
+      {/* In the sheet, not over it: an iPhone cannot close two dialogs at once. */}
+      {isAsking ? (
+        <Question question="discard" onConfirm={onClose} onCancel={() => setAsking(false)} />
+      ) : (
+        fields
       )}
     </Overlay>
   );

@@ -4,7 +4,7 @@ import FloatingButton from "../../components/Common/FloatingButton";
 import ScreenFrame from "../../components/Common/ScreenFrame";
 import CurrentToast from "../toasts/CurrentToast";
 
-/** A screen of the stack, with its back button and the toast. `adds` is the kind of Add that its + opens. */
+/** A screen of the stack, with Back and the toast. `adds` is the kind of Add that its + opens. */
 export default function Page({ adds, acceptsToast, children, ...frame }) {
   const navigation = useNavigation();
 

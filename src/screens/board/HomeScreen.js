@@ -1,8 +1,5 @@
 import { useMemo } from "react";
 
-import EmptyBoard from "./EmptyBoard";
-import HubBar from "./HubBar";
-import ScoreBanner from "./ScoreBanner";
 import Choices, { optionsOf } from "../../components/Forms/Choices";
 import RepairList from "../../features/lists/RepairList";
 import useFilter from "../../features/lists/useFilter";
@@ -13,8 +10,11 @@ import { BOARD_FILTERS, boardSections } from "../../rules/board";
 import { bestNextStep, inPlanOrder } from "../../rules/plan";
 import { countByStatus } from "../../rules/score";
 import { roomIcon } from "../../styles/theme";
+import EmptyBoard from "./EmptyBoard";
+import HubBar from "./HubBar";
+import ScoreBanner from "./ScoreBanner";
 
-const titleOf = ({ key }) => ({ icon: roomIcon[key], title: t(`room.${key}`) });
+const headingOf = ({ key }) => ({ icon: roomIcon[key], title: t(`room.${key}`) });
 
 export default function HomeScreen() {
   const repairs = useRepairs();
@@ -48,7 +48,7 @@ export default function HomeScreen() {
         filter={filter}
         header={header}
         sections={boardSections(plan, filter, today)}
-        titleOf={titleOf}
+        headingOf={headingOf}
         ListEmptyComponent={
           <EmptyBoard repairCount={repairs.length} activeCount={plan.length} filter={filter} />
         }

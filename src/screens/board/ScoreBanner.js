@@ -1,8 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import NextLink from "./NextLink";
-import ScoreRing from "./ScoreRing";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Stat from "../../components/Common/Stat";
@@ -11,6 +9,8 @@ import { STATUSES } from "../../rules/repair";
 import { scoreOf } from "../../rules/score";
 import { layout, useHasLargeText, useIsShortScreen } from "../../styles/layout";
 import { size, space, textCap } from "../../styles/theme";
+import NextLink from "./NextLink";
+import ScoreRing from "./ScoreRing";
 
 function ScoreBanner({ counts, next }) {
   const hasLargeText = useHasLargeText();

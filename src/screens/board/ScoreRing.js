@@ -2,13 +2,17 @@ import { useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
+import { whenIdle } from "../../components/Common/whenIdle";
+import { motion } from "../../styles/theme";
 import { ARC, arcAt, TRACK, VIEW_BOX } from "./ringShape";
 import SweepingArc from "./SweepingArc";
-import { motion } from "../../styles/theme";
 
-/** Still until its fill first changes, which keeps the animation library out of launch. */
+/** Still until its fill first changes. The animation library loads in an idle moment. */
 export default function ScoreRing({ fill }) {
   const [arc, setArc] = useState({ from: null, to: fill });
+
+  // Metro runs a module where it is first named.
+  useEffect(() => whenIdle(() => SweepingArc), []);
 
   useEffect(() => {
     if (fill === arc.to) return;

@@ -7,8 +7,8 @@ import {
 } from "react-native-reanimated";
 import { Circle } from "react-native-svg";
 
-import { ARC, arcAt } from "./ringShape";
 import { motion } from "../../styles/theme";
+import { ARC, arcAt } from "./ringShape";
 
 const AnimatedCircle = createAnimatedComponent(Circle);
 

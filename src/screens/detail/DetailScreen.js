@@ -1,6 +1,5 @@
 import { ScrollView } from "react-native";
 
-import RepairRecord from "./RepairRecord";
 import ActionBar from "../../components/Common/ActionBar";
 import Button from "../../components/Common/Button";
 import ButtonRow from "../../components/Common/ButtonRow";
@@ -16,6 +15,7 @@ import { editKindOf } from "../../rules/formValues";
 import { isDone } from "../../rules/repair";
 import { timesDone } from "../../rules/sameJob";
 import { layout } from "../../styles/layout";
+import RepairRecord from "./RepairRecord";
 
 export default function DetailScreen({ navigation, route }) {
   const { id } = route.params;

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import RecordCard from "./RecordCard";
 import AppText from "../../components/Common/AppText";
 import { dateText } from "../../components/Common/dateTexts";
 import Stat from "../../components/Common/Stat";
@@ -9,6 +8,7 @@ import { t } from "../../i18n";
 import { spentOn } from "../../rules/money";
 import { timesDone } from "../../rules/sameJob";
 import { layout } from "../../styles/layout";
+import RecordCard from "./RecordCard";
 
 const MOST_LISTED = 3;
 

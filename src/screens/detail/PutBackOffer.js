@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import RecordCard from "./RecordCard";
 import AppText from "../../components/Common/AppText";
 import Button from "../../components/Common/Button";
 import { dateText } from "../../components/Common/dateTexts";
@@ -9,6 +8,7 @@ import { useBeforeReopen, useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { isDone } from "../../rules/repair";
 import { color, space } from "../../styles/theme";
+import RecordCard from "./RecordCard";
 
 /** Says what Reopen cleared, and offers it back. */
 export default function PutBackOffer({ repair }) {

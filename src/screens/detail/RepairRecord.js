@@ -1,6 +1,3 @@
-import PastCosts from "./PastCosts";
-import PutBackOffer from "./PutBackOffer";
-import RecordCard from "./RecordCard";
 import RepairHeadline from "../../components/Cards/RepairHeadline";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
@@ -11,6 +8,9 @@ import { useCalendar, useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { isBackdated } from "../../rules/dates";
 import { isDone, isOverdue } from "../../rules/repair";
+import PastCosts from "./PastCosts";
+import PutBackOffer from "./PutBackOffer";
+import RecordCard from "./RecordCard";
 
 const dateOrNone = (date, pattern) => (date === null ? t("none") : dateText(date, pattern));
 

@@ -1,10 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
-import FormPage from "./FormPage";
-import RepairFields from "./RepairFields";
-import Suggestions from "./Suggestions";
-import useLeaveGuard from "./useLeaveGuard";
 import Button from "../../components/Common/Button";
 import Choices, { optionsOf } from "../../components/Forms/Choices";
 import LastCost from "../../features/costs/LastCost";
@@ -23,13 +19,17 @@ import {
 } from "../../rules/formValues";
 import { isDone } from "../../rules/repair";
 import { useRepairStore } from "../../store/useRepairStore";
+import FormPage from "./FormPage";
+import RepairFields from "./RepairFields";
+import Suggestions from "./Suggestions";
+import useLeaveGuard from "./useLeaveGuard";
 
 function confirm({ after, score }) {
   if (isDone(after)) notify({ message: withCostOf(after, "toast.done"), repair: after, score });
   else notify({ message: t("toast.added"), repair: after });
 }
 
-/** Adds a job to fix, or one already fixed. It starts in `room`, or filled in from a `repeated` job. */
+/** Adds a job to fix, or one already fixed. It can start in `room`, or from a `repeated` job. */
 export default function AddForm({ firstKind, room = "", repeated }) {
   const navigation = useNavigation();
   const [kind, setKind] = useState(firstKind);

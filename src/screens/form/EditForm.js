@@ -1,8 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import FormPage from "./FormPage";
-import RepairFields from "./RepairFields";
-import useLeaveGuard from "./useLeaveGuard";
 import DeleteButton from "../../features/actions/DeleteButton";
 import useForm from "../../features/forms/useForm";
 import { suitsRepair } from "../../features/toasts/CurrentToast";
@@ -10,6 +7,9 @@ import { notify } from "../../features/toasts/notify";
 import { t } from "../../i18n";
 import { readChanges, valuesOf } from "../../rules/formValues";
 import { useRepairStore } from "../../store/useRepairStore";
+import FormPage from "./FormPage";
+import RepairFields from "./RepairFields";
+import useLeaveGuard from "./useLeaveGuard";
 
 export default function EditForm({ kind, repair }) {
   const navigation = useNavigation();

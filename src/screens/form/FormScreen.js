@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import AddForm from "./AddForm";
-import EditForm from "./EditForm";
 import { AMOUNT_FIELD } from "../../rules/formValues";
 import { useRepairStore } from "../../store/useRepairStore";
+import AddForm from "./AddForm";
+import EditForm from "./EditForm";
 
 /** Its route has a `kind`, and an `id` to edit, a done repair that it `repeats`, or a `room`. */
 export default function FormScreen({ route }) {

@@ -1,11 +1,6 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import SearchBox from "./SearchBox";
-import SpendingBanner from "./SpendingBanner";
-import useKeyboardLift from "./useKeyboardLift";
-import useSearch from "./useSearch";
-import YearChips from "./YearChips";
 import { dateText } from "../../components/Common/dateTexts";
 import EmptyState from "../../components/Common/EmptyState";
 import RepairList from "../../features/lists/RepairList";
@@ -23,6 +18,11 @@ import {
 } from "../../rules/history";
 import { spentOn } from "../../rules/money";
 import { layout } from "../../styles/layout";
+import SearchBox from "./SearchBox";
+import SpendingBanner from "./SpendingBanner";
+import useKeyboardLift from "./useKeyboardLift";
+import useSearch from "./useSearch";
+import YearChips from "./YearChips";
 
 // The tall header leaves room for less than the usual screenful.
 const ROWS_UNDER_HEADER = 3;
@@ -56,6 +56,7 @@ export default function HistoryScreen() {
           query={search.query}
           error={search.error}
           result={search.matches && tally("history.matchTally", repairsIn(shown))}
+          onFocus={search.prepare}
           onChange={search.setQuery}
         />
       )}
@@ -64,7 +65,7 @@ export default function HistoryScreen() {
 
   const noMatch = search.matches?.length > 0 ? "history.matchInOtherYears" : "history.noMatch";
   return (
-    <Page name="history" title={t("history.title")} adds="fixed" hasInputs>
+    <Page name="history" title={t("history.title")} adds={!lift.isLifted && "fixed"} hasInputs>
       <RepairList
         testID="history"
         clearsButton
@@ -74,7 +75,7 @@ export default function HistoryScreen() {
         header={header}
         sections={shown}
         noteLineOf={search.noteLineOf}
-        titleOf={({ key, count, spent }) => ({
+        headingOf={({ key, count, spent }) => ({
           testID: `month-${key}`,
           title: dateText(key, "month"),
           aside: t("history.monthTally", { count, total: money.format(spent) }),

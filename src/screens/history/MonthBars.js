@@ -12,7 +12,10 @@ import { color, line, radius, size, space, textCap } from "../../styles/theme";
 export default function MonthBars({ months, period }) {
   const money = useMoney();
   const { today } = useCalendar();
-  const bars = spendingByMonth(months, period, today);
+  const bars = spendingByMonth(months, period, today).map((bar) => ({
+    ...bar,
+    name: dateText(bar.month, "month"),
+  }));
   const highest = Math.max(...bars.map(({ spent }) => spent));
   if (highest === 0) return null;
 
@@ -30,35 +33,33 @@ export default function MonthBars({ months, period }) {
           {t("history.highest", { cost: money.format(highest) })}
         </AppText>
       </View>
-      <View style={styles.bars}>
-        {bars.map(({ month, spent }) => {
-          const name = dateText(month, "month");
-          return (
-            <View
-              key={month}
-              accessible
-              role="img"
-              aria-label={`${name}: ${money.format(spent)}`}
-              style={layout.fill}
-            >
-              <View
-                style={[
-                  styles.bar,
-                  today.startsWith(month) && styles.current,
-                  { height: heightOf(spent) },
-                ]}
-              />
-              <AppText
-                kind="caption"
-                tone="faded"
-                maxFontSizeMultiplier={textCap.compact}
-                style={styles.initial}
-              >
-                {name[0]}
-              </AppText>
-            </View>
-          );
-        })}
+      <View style={styles.row}>
+        {bars.map(({ month, name, spent }) => (
+          <View
+            key={month}
+            accessible
+            role="img"
+            aria-label={`${name}: ${money.format(spent)}`}
+            style={[
+              styles.bar,
+              today.startsWith(month) && styles.current,
+              { height: heightOf(spent) },
+            ]}
+          />
+        ))}
+      </View>
+      <View aria-hidden style={styles.row}>
+        {bars.map(({ month, name }) => (
+          <AppText
+            key={month}
+            kind="caption"
+            tone="faded"
+            maxFontSizeMultiplier={textCap.compact}
+            style={styles.initial}
+          >
+            {name[0]}
+          </AppText>
+        ))}
       </View>
     </View>
   );
@@ -66,8 +67,13 @@ export default function MonthBars({ months, period }) {
 
 const styles = StyleSheet.create({
   chart: { gap: space.xs },
-  bars: { flexDirection: "row", alignItems: "flex-end" },
-  bar: { margin: space.xxs, borderRadius: radius.bar, backgroundColor: color.ember },
+  row: { flexDirection: "row", alignItems: "flex-end" },
+  bar: {
+    flex: 1,
+    marginHorizontal: space.xxs,
+    borderRadius: radius.bar,
+    backgroundColor: color.ember,
+  },
   current: { backgroundColor: color.amber },
-  initial: { textAlign: "center" },
+  initial: { flex: 1, textAlign: "center" },
 });

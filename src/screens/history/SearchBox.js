@@ -14,7 +14,7 @@ import { size, space } from "../../styles/theme";
 // So that a screen reader says the count once typing has paused, and not after each letter.
 const ANNOUNCE_AFTER_MS = 800;
 
-export default function SearchBox({ query, error, result, onChange }) {
+export default function SearchBox({ query, error, result, onFocus, onChange }) {
   useEffect(() => {
     if (!result) return;
     const timer = setTimeout(() => announce(result), ANNOUNCE_AFTER_MS);
@@ -35,6 +35,7 @@ export default function SearchBox({ query, error, result, onChange }) {
             maxLength={MAX_QUERY_LENGTH + 1}
             error={error}
             value={query}
+            onFocus={onFocus}
             onChangeText={onChange}
           />
         </View>

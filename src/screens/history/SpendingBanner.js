@@ -1,8 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import MonthBars from "./MonthBars";
-import RoomBars from "./RoomBars";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import { useMoney } from "../../features/page/screenState";
@@ -10,6 +8,8 @@ import { t } from "../../i18n";
 import { ALL_TIME, repairsIn, summarizeHistory } from "../../rules/history";
 import { layout } from "../../styles/layout";
 import { space, textCap } from "../../styles/theme";
+import MonthBars from "./MonthBars";
+import RoomBars from "./RoomBars";
 
 // Longer than "$12,345.00", the largest type no longer fits a small phone.
 const LONG_TOTAL = 10;

@@ -26,6 +26,7 @@ export default function useKeyboardLift() {
   );
 
   return {
+    isLifted,
     onBannerLayout: ({ nativeEvent }) => (bannerHeight.current = nativeEvent.layout.height),
     // Without a floor to its height, a list that shrinks with each letter would slide back down.
     listProps: { ref: list, contentStyle: isLifted && { minHeight: height } },

@@ -9,6 +9,9 @@ import { isBlank } from "../../rules/text";
 export default function useSearch(history) {
   const [query, setQuery] = useFilter("");
   const search = useMemo(() => createSearch(history, (room) => t(`room.${room}`)), [history]);
-  const result = useMemo(() => (query && !isBlank(query) ? search(query) : null), [search, query]);
-  return { query, setQuery, ...result };
+  const result = useMemo(
+    () => (query && !isBlank(query) ? search.find(query) : null),
+    [search, query],
+  );
+  return { query, setQuery, prepare: search.prepare, ...result };
 }

@@ -1,7 +1,5 @@
 import { useMemo } from "react";
 
-import NextStep from "./NextStep";
-import WeekStrip from "./WeekStrip";
 import { dateText } from "../../components/Common/dateTexts";
 import EmptyState from "../../components/Common/EmptyState";
 import RepairList from "../../features/lists/RepairList";
@@ -18,6 +16,8 @@ import {
   timelineSections,
   weeklyRhythm,
 } from "../../rules/plan";
+import NextStep from "./NextStep";
+import WeekStrip from "./WeekStrip";
 
 // The tall header leaves room for less than the usual screenful.
 const ROWS_UNDER_HEADER = 4;
@@ -61,7 +61,7 @@ export default function PlanScreen() {
           </>
         }
         sections={chosen ? daySections(chosen) : timelineSections(plan, today, week)}
-        titleOf={(section) => ({
+        headingOf={(section) => ({
           testID: `section-${section.key}`,
           title: t(`plan.section.${section.key}`, { day }),
           aside: tallyOf(section, money),

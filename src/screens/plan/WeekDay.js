@@ -5,7 +5,7 @@ import { dateText } from "../../components/Common/dateTexts";
 import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
 import { layout, useHasLargeText } from "../../styles/layout";
-import { color, line, radius, space } from "../../styles/theme";
+import { color, line, portion, radius, space } from "../../styles/theme";
 
 /** The button's words are all in its spoken label, for voice control. "Mon" would not be. */
 export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
@@ -46,7 +46,7 @@ export default function WeekDay({ day, counts, isToday, isChosen, onPress }) {
 
 const styles = StyleSheet.create({
   column: { gap: space.xs },
-  wide: { flexBasis: "22%" },
+  wide: { flexBasis: portion.day },
   centred: { textAlign: "center" },
   button: {
     flexGrow: 1,

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import WeekDay from "./WeekDay";
 import { useCalendar } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { space } from "../../styles/theme";
+import WeekDay from "./WeekDay";
 
 export default function WeekStrip({ rhythm, chosenDay, onChoose }) {
   const { today } = useCalendar();

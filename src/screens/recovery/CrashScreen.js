@@ -1,6 +1,6 @@
-import Notice from "./Notice";
 import Button from "../../components/Common/Button";
 import { t } from "../../i18n";
+import Notice from "./Notice";
 
 export default function CrashScreen({ resetErrorBoundary }) {
   return (

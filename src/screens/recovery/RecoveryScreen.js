@@ -1,12 +1,12 @@
 import { useState } from "react";
 
-import Notice from "./Notice";
 import Button from "../../components/Common/Button";
 import ConfirmDialog from "../../components/Common/ConfirmDialog";
 import ErrorText from "../../components/Common/ErrorText";
 import useSaving from "../../features/forms/useSaving";
 import { t } from "../../i18n";
 import { useRepairStore } from "../../store/useRepairStore";
+import Notice from "./Notice";
 
 /** The question to ask before a choice, or null where it loses nothing that could still be had. */
 function questionFor({ kind, readable, backup }, { keepReadable }) {

@@ -1,7 +1,5 @@
 import { View } from "react-native";
 
-import CareTips from "./CareTips";
-import RoomFigures from "./RoomFigures";
 import AppText from "../../components/Common/AppText";
 import Banner from "../../components/Common/Banner";
 import Button from "../../components/Common/Button";
@@ -13,6 +11,8 @@ import { inHistoryOrder } from "../../rules/history";
 import { inPlanOrder } from "../../rules/plan";
 import { inRoom, summarizeRoom } from "../../rules/rooms";
 import { roomStateTone } from "../../styles/theme";
+import CareTips from "./CareTips";
+import RoomFigures from "./RoomFigures";
 
 export default function RoomScreen({ navigation, route }) {
   const repairs = useRepairs();
@@ -32,7 +32,7 @@ export default function RoomScreen({ navigation, route }) {
     <Page name="room" title={t(`room.${room}`)}>
       <RepairList
         sections={sections}
-        titleOf={({ key }) => ({ title: t(`rooms.section.${key}`) })}
+        headingOf={({ key }) => ({ title: t(`rooms.section.${key}`) })}
         header={
           <Banner>
             <AppText kind="title" tone={roomStateTone[summary.state]}>

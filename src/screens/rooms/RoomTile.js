@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 
-import RoomFigures from "./RoomFigures";
 import AppText from "../../components/Common/AppText";
 import Icon from "../../components/Common/Icon";
 import Tappable from "../../components/Common/Tappable";
 import { t } from "../../i18n";
 import { layout, useHasLargeText } from "../../styles/layout";
-import { roomIcon, roomStateTone, space } from "../../styles/theme";
+import { portion, roomIcon, roomStateTone, space } from "../../styles/theme";
+import RoomFigures from "./RoomFigures";
 
 export default function RoomTile({ room, summary, onPress }) {
   const hasLargeText = useHasLargeText();
@@ -28,7 +28,7 @@ export default function RoomTile({ room, summary, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: "45%", gap: space.xxs, padding: space.md },
+  tile: { flexBasis: portion.tile, gap: space.xxs, padding: space.md },
   wide: { flexBasis: "100%" },
   state: { marginBottom: space.xs },
 });

@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
 
-import RoomTile from "./RoomTile";
 import Page from "../../features/page/Page";
 import { useCalendar, useRepairs } from "../../features/page/screenState";
 import { t } from "../../i18n";
@@ -8,6 +7,7 @@ import { ROOMS } from "../../rules/repair";
 import { inRoom, summarizeRoom } from "../../rules/rooms";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
+import RoomTile from "./RoomTile";
 
 export default function RoomsScreen({ navigation }) {
   const repairs = useRepairs();

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import DeleteAllCard from "./DeleteAllCard";
 import AppText from "../../components/Common/AppText";
 import Choices, { optionsOf } from "../../components/Forms/Choices";
 import Field from "../../components/Forms/Field";
@@ -15,6 +14,7 @@ import { CURRENCY_SYMBOLS, WEEK_STARTS } from "../../rules/settings";
 import { useRepairStore } from "../../store/useRepairStore";
 import { layout } from "../../styles/layout";
 import { space } from "../../styles/theme";
+import DeleteAllCard from "./DeleteAllCard";
 
 async function change(settings) {
   const { problem } = await useRepairStore.getState().changeSettings(settings);
