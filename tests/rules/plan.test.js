@@ -145,3 +145,8 @@ test.each([
   const repairs = [...many(done, () => aDoneRepair("a", 1)), ...many(open, () => aRepair("b"))];
   expect(summarizeRoom(repairs, TODAY).completion).toBe(completion);
 });
+
+test("each day of the week has only what is due on it", () => {
+  const rhythm = weeklyRhythm(PLAN, PLAN, daysOfWeek(TODAY, "monday"));
+  expect(rhythm.map(({ due }) => due.length)).toEqual([1, 1, 0, 0, 0, 0, 0]);
+});

@@ -53,7 +53,7 @@ test.each([
 ])("a document %s is backed up, and no action writes over it", async (_name, text) => {
   const storage = storageWith(text);
   const state = await openStore(storage);
-  await state().add(aRepair("new"));
+  expect(await state().add(aRepair("new"))).toEqual({ problem: "saveFailed" });
   await state().deleteAllData();
   expect(state().fault).toMatchObject({ kind: "damaged", backup: "kept" });
   expect(Object.fromEntries(storage.items)).toEqual({ [KEYS.document]: text, [KEYS.backup]: text });

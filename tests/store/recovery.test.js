@@ -76,6 +76,12 @@ test("damage in two places, and a repair wiped out exactly, are each counted", a
   expect((await opened(text)).fault).toMatchObject({ lost: 3, isLostExact: false });
 });
 
+test("a repair that is cut short after its title is counted", async () => {
+  const text = documentOf([aRepair("a"), aRepair("b")]);
+  const { fault } = await opened(text.slice(0, text.lastIndexOf('"room"')));
+  expect(fault).toMatchObject({ readable: [{ id: "a" }], lost: 1 });
+});
+
 test("damage between repairs loses none, and keeps the document's settings", async () => {
   const text = readFileSync("tests/fixtures/version-1.json", "utf8");
   const { fault, settings } = await opened(

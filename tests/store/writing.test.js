@@ -47,9 +47,12 @@ test("the limit refuses new text alone", async () => {
     problem: "storageFull",
   });
 
+  expect(await state().edit("503", { note: "a".repeat(1001) })).toHaveProperty("after");
+
   await state().edit("0", { finalCost: 5 });
   const corrections = { finalCost: 50, estimatedCost: 1234.56, dueDate: "2027-01-01" };
   expect(await state().edit("0", corrections)).toMatchObject({ after: corrections });
+  expect(await state().remove("504")).toEqual({});
   expect(await state().undo(await state().markDone("502", { note: "" }))).toMatchObject({
     after: LONG,
   });
