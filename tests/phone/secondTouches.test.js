@@ -88,6 +88,7 @@ test.each([
   ["601 ms later", 601, {}],
   ["33 points to the side", 120, { pageX: 233 }],
   ["33 points up", 120, { pageY: 667 }],
+  ["that a touch screen counts as a second", 120, { pageX: 260, detail: 2, pointerType: "touch" }],
   ["from a screen reader", 120, { pageX: undefined, pageY: undefined }],
 ])("a press %s is meant", async (_, ms, place) => {
   await openDoneRepair();

@@ -33,7 +33,10 @@ test.each([
   ["with an unknown room", withOne({ room: "attic" })],
   ["with an impossible date", withOne({ dueDate: "2027-02-29" })],
   ["with an impossible time", withOne({ createdAt: "2027-02-01T25:00:00Z" })],
-  ["with a time past the calendar's end", withOne({ createdAt: "9999-12-31T23:59:59-12:00" })],
+  [
+    "with a time past the calendar's end",
+    withOne({ status: "done", finalCost: 1, completedAt: "9999-12-31T23:59:59-12:00" }),
+  ],
   ["with a time before its start", withOne({ createdAt: "0001-01-01T00:00:00+12:00" })],
   ...["id", "title", "room", "priority", "status", "createdAt", "updatedAt", "startedAt"].map(
     (field) => [`with a blank ${field}`, withOne({ [field]: "" })],

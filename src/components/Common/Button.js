@@ -4,8 +4,9 @@ import { color, opacity, radius, size, space } from "../../styles/theme";
 import AppText from "./AppText";
 import Tappable from "./Tappable";
 
-const LABEL_TONE = { main: "onAmber", plain: "ink", danger: "alert", chip: "ink" };
+const LABEL_TONE = { main: "onAmber", danger: "alert" };
 
+/** Its `kind` is "main", "plain", "danger", "chip" or "onBanner". */
 export default function Button({ label, kind = "main", isBusy = false, style, ...props }) {
   return (
     <Tappable
@@ -37,6 +38,7 @@ const styles = StyleSheet.create({
     backgroundColor: color.raised,
   },
   main: { flexGrow: 3, backgroundColor: color.amber },
+  onBanner: { flexGrow: 0, paddingHorizontal: space.gutter, backgroundColor: color.surface },
   chip: { minHeight: size.target, borderRadius: radius.pill },
   busy: { opacity: opacity.busy },
   label: { textAlign: "center" },

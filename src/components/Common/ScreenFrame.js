@@ -7,6 +7,8 @@ import { color, line, size, space, textCap } from "../../styles/theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
+const BACK = { testID: "nav-back", icon: "chevron-back", label: t("action.back") };
+
 /** A header, a body and an optional footer, clear of the system bars and the keyboard. */
 export default function ScreenFrame({ name, title, onBack, footer, hasInputs = false, children }) {
   const insets = useSafeAreaInsets();
@@ -15,14 +17,7 @@ export default function ScreenFrame({ name, title, onBack, footer, hasInputs = f
     <View testID={`screen-${name}`} role="main" style={[layout.fill, { paddingTop: insets.top }]}>
       <KeyboardAvoidingView behavior="padding" enabled={hasInputs} style={layout.fill}>
         <View style={styles.header}>
-          {onBack && (
-            <IconButton
-              testID="nav-back"
-              icon="chevron-back"
-              label={t("action.back")}
-              onPress={onBack}
-            />
-          )}
+          {onBack && <IconButton {...BACK} onPress={onBack} />}
           <AppText
             kind="title"
             role="heading"

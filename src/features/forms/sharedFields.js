@@ -4,19 +4,17 @@ import TextField from "../../components/Forms/TextField";
 import { t } from "../../i18n";
 import { useCalendar, useMoney } from "../page/screenState";
 
-// With a return key named, the iPhone's decimal pad gets a Done button.
-export const COST_INPUT = { inputMode: "decimal", enterKeyHint: "done" };
+/** A cost, under the label that `labelKey` names. */
+export function CostField({ labelKey, input, ...field }) {
+  const { symbol } = useMoney();
+  // With a return key named, the iPhone's decimal pad gets a Done button.
+  const keypad = { inputMode: "decimal", enterKeyHint: "done" };
+  return <TextField {...field} label={t(labelKey, { symbol })} input={{ ...keypad, ...input }} />;
+}
 
 export function FinalCostField({ input, ...field }) {
-  const { symbol } = useMoney();
-  return (
-    <TextField
-      {...field}
-      name="final-cost"
-      label={t("form.finalCost", { symbol })}
-      input={{ ...COST_INPUT, selectTextOnFocus: true, ...input }}
-    />
-  );
+  const selecting = { selectTextOnFocus: true, ...input };
+  return <CostField {...field} name="final-cost" labelKey="form.finalCost" input={selecting} />;
 }
 
 export function CompletedOnField({ value, ...field }) {

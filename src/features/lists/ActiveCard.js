@@ -50,8 +50,6 @@ function ActiveCard({ repair, showsRoom, onOpen }) {
 export default memo(ActiveCard);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", marginBottom: space.sm },
-  check: { justifyContent: "center", paddingLeft: space.lg, paddingRight: space.md },
   circle: {
     width: size.check,
     height: size.check,
@@ -59,6 +57,8 @@ const styles = StyleSheet.create({
     borderColor: color.amber,
     borderRadius: radius.pill,
   },
+  card: { flexDirection: "row", marginBottom: space.sm },
+  check: { justifyContent: "center", paddingLeft: space.lg, paddingRight: space.md },
   body: { flex: 1, gap: space.xs, paddingVertical: space.md, paddingRight: space.lg },
   room: { marginBottom: -space.xs },
 });

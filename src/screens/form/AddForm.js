@@ -93,20 +93,17 @@ export default function AddForm({ firstKind, room = "", repeated }) {
     },
   };
 
+  const saveNext = (
+    <Button testID="save-next" kind="plain" label={t("action.saveNext")} onPress={saveAndStay} />
+  );
+
   return (
     <FormPage
       title={t("form.addTitle")}
       form={form}
       acceptsToast={({ repair, isError }) => (repair ? repair.id === savedId : isError)}
       onSave={() => form.submit(save, leave)}
-      extraButton={
-        <Button
-          testID="save-next"
-          kind="plain"
-          label={t("action.saveNext")}
-          onPress={saveAndStay}
-        />
-      }
+      extraButton={saveNext}
     >
       <Choices
         name="kind"

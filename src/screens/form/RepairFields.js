@@ -7,11 +7,11 @@ import PickerField from "../../components/Forms/PickerField";
 import TextField from "../../components/Forms/TextField";
 import {
   CompletedOnField,
-  COST_INPUT,
+  CostField,
   FinalCostField,
   NoteField,
 } from "../../features/forms/sharedFields";
-import { useCalendar, useMoney } from "../../features/page/screenState";
+import { useCalendar } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { quickDueDays } from "../../rules/dates";
 import { FIELDS } from "../../rules/formValues";
@@ -51,15 +51,8 @@ function PriorityField({ value, onChange }) {
 }
 
 function EstimateField(field) {
-  const { symbol } = useMoney();
-  return (
-    <TextField
-      {...field}
-      name="estimate"
-      label={t("form.estimate", { symbol })}
-      input={{ ...COST_INPUT, placeholder: t("form.optional") }}
-    />
-  );
+  const input = { placeholder: t("form.optional") };
+  return <CostField {...field} name="estimate" labelKey="form.estimate" input={input} />;
 }
 
 function DueField(field) {

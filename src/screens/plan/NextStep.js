@@ -16,7 +16,7 @@ import { useCalendar, useMoney } from "../../features/page/screenState";
 import { t } from "../../i18n";
 import { stepInPlan } from "../../rules/plan";
 import { firstLineOf } from "../../rules/text";
-import { color, space } from "../../styles/theme";
+import { space } from "../../styles/theme";
 
 function reasonText({ place, reason }, total) {
   if (reason === "only") return t("plan.only");
@@ -86,9 +86,8 @@ export default function NextStep({ plan }) {
         {following !== repair && (
           <Button
             testID="next-step-skip"
-            kind="plain"
+            kind="onBanner"
             label={t("action.notNow")}
-            style={styles.skip}
             onPress={passOver}
           />
         )}
@@ -104,5 +103,4 @@ export default function NextStep({ plan }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
-  skip: { flexGrow: 0, paddingHorizontal: space.gutter, backgroundColor: color.surface },
 });

@@ -22,7 +22,7 @@ export default function DeleteAllCard() {
   const [hasTried, setTried] = useState(false);
   const isConfirmed = typed.trim() === WORD;
 
-  function erase() {
+  function deleteAll() {
     setTried(true);
     if (!isConfirmed) return;
     saving.run(deleteAllData, () => {
@@ -50,7 +50,7 @@ export default function DeleteAllCard() {
         kind="danger"
         label={t("settings.erase")}
         isBusy={saving.isBusy}
-        onPress={erase}
+        onPress={deleteAll}
       />
     </View>
   );
