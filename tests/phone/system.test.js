@@ -30,7 +30,7 @@ test("due today is not overdue at 23:59, and is the best next step after midnigh
 test("the plan and the week move on when the app returns to the foreground", async () => {
   await planWithJobDueToday();
   jest.setSystemTime(new Date("2027-03-16T08:00:00"));
-  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  const [, onChange] = AppState.addEventListener.mock.calls.findLast(([type]) => type === "change");
   act(() => onChange("active"));
   await app.sees("next-step", /low.*Overdue/);
   app.hears("Sunday, March 21: 0 due, 0 done");

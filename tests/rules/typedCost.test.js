@@ -114,3 +114,11 @@ test.each([
 test("the symbols on offer are the ones that stored settings may hold", () => {
   expect(CURRENCY_SYMBOLS.join(" ")).toBe("$ € £ ¥ ₹ ₩ ₺ ₱ R$ CHF kr zł");
 });
+
+test("a field starts blank with no cost, and otherwise with no grouping", () => {
+  expect([null, 0, 1_000_000].map((amount) => costToText(amount, "en-US"))).toEqual([
+    "",
+    "0.00",
+    "1000000.00",
+  ]);
+});
