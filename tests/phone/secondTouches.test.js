@@ -55,8 +55,10 @@ test.each(scenesOf(LIVED_IN_HOME))(
       await pause(300);
       const stored = everythingStored();
 
+      const inReach = controlsInReach().map(nameOf);
       const others = controlsInReach().filter((control) => nameOf(control) !== name);
       others.forEach((control) => touch(control));
+      expect(controlsInReach().map(nameOf)).toEqual(inReach);
       controlsInReach()
         .filter((control) => nameOf(control) === name)
         .forEach((control) => touch(control));

@@ -19,6 +19,10 @@ async function fire(id, ...event) {
   await wait(MOMENT_MS);
 }
 
+// The preset only records `focus` calls, so a person's own moves go in the same record.
+const moveFocusTo = (field) =>
+  TextInput.prototype.focus.call({ props: { testID: `field-${field}` } });
+
 async function start() {
   for (const store of [useRepairStore, useToast, useClock])
     store.setState(store.getInitialState(), true);
@@ -51,8 +55,12 @@ export const app = {
   async tap(...ids) {
     for (const id of ids) await fire(id, "press");
   },
-  type: (field, text) => fire(`field-${field}`, "changeText", text),
+  type(field, text) {
+    moveFocusTo(field);
+    return fire(`field-${field}`, "changeText", text);
+  },
   async choose(field, value) {
+    moveFocusTo(field);
     const isFolded = Platform.OS === "ios" && !screen.queryByTestId(`wheel-${field}`);
     if (isFolded) await app.tap(`field-${field}`);
     await fire(`${Platform.OS === "ios" ? "wheel" : "field"}-${field}`, "valueChange", value);
