@@ -45,7 +45,6 @@ test.each(scenesOf(LIVED_IN_HOME))(
     expect(count).toBeGreaterThan(0);
 
     for (let index = 0; index < count; index += 1) {
-      screen.unmount();
       await show(app);
       await pause(700);
       const id = ids()[index];

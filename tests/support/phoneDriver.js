@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest } from "@jest/globals";
 import storage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform, TextInput } from "react-native";
 
 import App from "../../App";
@@ -24,6 +24,7 @@ const moveFocusTo = (field) =>
   TextInput.prototype.focus.call({ props: { testID: `field-${field}` } });
 
 async function start() {
+  await cleanupAsync();
   for (const store of [useRepairStore, useToast, useClock])
     store.setState(store.getInitialState(), true);
   render(<App />);
@@ -47,10 +48,7 @@ export const app = {
     if (document) storage.items.set(KEYS.document, document);
     return start();
   },
-  relaunch() {
-    screen.unmount();
-    return start();
-  },
+  relaunch: start,
 
   async tap(...ids) {
     for (const id of ids) await fire(id, "press");
