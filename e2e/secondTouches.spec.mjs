@@ -7,6 +7,7 @@ import { oneOfEachKind, scenesOf } from "../tests/support/scenes.mjs";
 import { test } from "./support/fixtures.mjs";
 
 const everythingStored = (page) => page.evaluate(() => ({ ...localStorage }));
+const isUnderFinger = ({ find }, id) => find(id).evaluate((control) => control.matches(":hover"));
 
 async function idsInReach({ find }) {
   const top = (await find("overlay").count()) > 0 ? find("overlay") : find(/^screen-/);
@@ -70,11 +71,14 @@ for (const gapMs of [120, 550]) {
 }
 
 test("Delete twice leaves its dialog waiting", async ({ app, page }) => {
-  await page.setViewportSize({ width: 390, height: 763 });
+  // At this height the dialog's Delete opens over the screen's.
+  await page.setViewportSize({ width: 390, height: 710 });
   await launch(app, aRepair("a"));
   await app.tap("repair-a");
   await touchTwice(app, "delete");
   await app.sees("overlay", "Delete this repair?");
+  expect(await isUnderFinger(app, "dialog-confirm")).toBe(true);
+  expect(await savedRepairs(app)).toEqual([aRepair("a")]);
 });
 
 test("Mark done twice leaves the sheet waiting", async ({ app }) => {
@@ -82,6 +86,7 @@ test("Mark done twice leaves the sheet waiting", async ({ app }) => {
   await app.tap("repair-a");
   await touchTwice(app, "mark-done");
   await app.sees("score-change", "0 → 100");
+  expect(await isUnderFinger(app, "done-confirm")).toBe(true);
   expect(await savedRepairs(app)).toEqual([aRepair("a")]);
 });
 
